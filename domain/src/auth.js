@@ -1,0 +1,23 @@
+import { z } from 'zod';
+import { SIGN_IN_CODE_LENGTH } from './limits.js';
+import { phoneTextSchema } from './phone.js';
+import { normalizeNumericText } from './text.js';
+
+const CODE_MESSAGE = `Enter the ${SIGN_IN_CODE_LENGTH}-digit code.`;
+const CODE_PATTERN = new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`);
+
+export const signInCodeSchema = z
+  .string({ error: CODE_MESSAGE })
+  .overwrite((text) => normalizeNumericText(text).replace(/[\s-]/g, ''))
+  .regex(CODE_PATTERN, { error: CODE_MESSAGE });
+
+/** Returns the code digits in `text`, which may be a partly typed code or a whole pasted SMS. */
+export function extractSignInCode(text) {
+  const digitGroups = normalizeNumericText(text).match(/\d+/g) ?? [];
+  const completeCode = digitGroups.find((group) => CODE_PATTERN.test(group));
+  return completeCode ?? digitGroups.join('').slice(0, SIGN_IN_CODE_LENGTH);
+}
+
+export const codeRequestSchema = z.strictObject({ phone: phoneTextSchema });
+
+export const codeVerificationSchema = z.strictObject({ phone: phoneTextSchema, code: signInCodeSchema });

@@ -1,0 +1,11 @@
+export * from './account.js';
+export * from './address.js';
+export * from './auth.js';
+export * from './booking.js';
+export * from './delivery.js';
+export * from './limits.js';
+export * from './live.js';
+export * from './money.js';
+export * from './phone.js';
+export * from './scalars.js';
+export { countCodePoints } from './text.js';

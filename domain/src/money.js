@@ -1,0 +1,57 @@
+import { z } from 'zod';
+import { MAX_COLLECTED_AMOUNT } from './limits.js';
+import { normalizeNumericText } from './text.js';
+
+const CURRENCY_PREFIX = /^(?:\p{Sc}|[a-z]{2,3}\.?)\s*/iu;
+const CURRENCY_SUFFIX = /(?:\p{Sc}|rs\.?|\/[-=])$/iu;
+// Ungrouped digits, or groups that end in three digits: 123,456 and the Indian 1,23,456.
+const WHOLE_PART = /^(?:\d*|[1-9]\d{0,2}(?:[,\s]\d{2,3})*[,\s]\d{3})$/;
+const TOO_LARGE_MESSAGE = 'This amount is too large.';
+const NEGATIVE_MESSAGE = 'The amount can’t be less than 0.';
+
+/** A collected amount in minor units, as the API takes it. */
+export const collectedAmountSchema = z
+  .int({ error: 'Enter the amount as a whole number of minor units.' })
+  .min(0, { error: NEGATIVE_MESSAGE })
+  .max(MAX_COLLECTED_AMOUNT, { error: TOO_LARGE_MESSAGE });
+
+/**
+ * Parses a typed amount to minor units, with no floating-point arithmetic. `fractionDigits` is the currency's
+ * exponent. Returns `{ amount }`, or `{ message }` with the cause.
+ */
+export function parseAmountText(text, fractionDigits) {
+  const digits = normalizeNumericText(text).replace(CURRENCY_PREFIX, '').replace(CURRENCY_SUFFIX, '').trim();
+  if (digits === '') return { message: 'Enter the amount collected.' };
+  if (/^[-\u2212]/.test(digits)) return { message: NEGATIVE_MESSAGE };
+
+  // A comma before one or two final digits cannot be a group separator, so it is the decimal mark.
+  const [, whole = digits, fraction = ''] = /^(.*)(?:\.|,(?=\d{1,2}$))(\d*)$/.exec(digits) ?? [];
+  if (!WHOLE_PART.test(whole) || whole + fraction === '') {
+    return { message: 'Enter the amount in digits, like 1800.' };
+  }
+  if (fraction.length > fractionDigits) {
+    return { message: `Use at most ${fractionDigits} digits after the decimal point.` };
+  }
+  const amount = Number(whole.replace(/\D/g, '') + fraction.padEnd(fractionDigits, '0'));
+  return amount > MAX_COLLECTED_AMOUNT ? { message: TOO_LARGE_MESSAGE } : { amount };
+}
+
+/** Schema for an amount form field: typed text in, minor units out. */
+export function createAmountTextSchema(fractionDigits) {
+  return z.string().transform((text, context) => {
+    const { amount, message } = parseAmountText(text, fractionDigits);
+    if (message) context.addIssue({ code: 'custom', message });
+    return amount;
+  });
+}
+
+/** Inverse of `parseAmountText`, for prefilling a field: 180000 becomes `1800`, 180050 becomes `1800.50`. */
+export function formatAmountText(amount, fractionDigits) {
+  const majorAmount = amount / 10 ** fractionDigits;
+  return Number.isInteger(majorAmount) ? String(majorAmount) : majorAmount.toFixed(fractionDigits);
+}
+
+/** Sums `qty` × `unitPrice` over `items`, in minor units. */
+export function calculateTotal(items) {
+  return items.reduce((total, item) => total + item.qty * item.unitPrice, 0);
+}
