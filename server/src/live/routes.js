@@ -1,0 +1,55 @@
+import websocket from '@fastify/websocket';
+import { LIVE_CLOSE_UNAUTHENTICATED, LIVE_RESOURCES } from '@fullflame/domain';
+import { listEndedSignInIds } from '../auth/signIns.js';
+import { startHandshake } from './handshake.js';
+import { startHeartbeat } from './heartbeat.js';
+import { createSocketRegistry } from './socketRegistry.js';
+
+const MAX_FRAME_BYTES = 1024;
+// A phone that lost its connection never answers a close frame, and must not delay shutdown.
+const CLOSE_TIMEOUT_MS = 2000;
+
+export async function registerLiveRoutes(app) {
+  await app.register(websocket, {
+    options: { maxPayload: MAX_FRAME_BYTES, closeTimeout: CLOSE_TIMEOUT_MS },
+    errorHandler: (error, socket) => socket.close(),
+  });
+  const registry = createSocketRegistry();
+
+  function sendMessage(recipient, message) {
+    const text = JSON.stringify(message);
+    for (const { socket } of registry.listConnections(recipient)) socket.send(text);
+  }
+
+  /** Applies the revocations and invalidations that may have been signalled while the subscription was down. */
+  async function resynchronizeSockets() {
+    sendMessage({}, { type: 'invalidate', resources: LIVE_RESOURCES });
+    const connections = registry.listConnections();
+    if (connections.length === 0) return;
+    try {
+      const signInIds = connections.map((connection) => connection.signInId);
+      const endedIds = new Set(await listEndedSignInIds(app.database, signInIds));
+      closeAsUnauthenticated(connections.filter((connection) => endedIds.has(connection.signInId)));
+    } catch {
+      // The sign-ins cannot be checked, so the clients must reconnect and authenticate again.
+      for (const { socket } of connections) socket.close();
+    }
+  }
+
+  app.signals
+    .on('invalidate', ({ userId, resources }) => sendMessage({ userId }, { type: 'invalidate', resources }))
+    .on('push', ({ push, ...recipient }) => sendMessage(recipient, { type: 'push', ...push }))
+    .on('revoke', (recipient) => closeAsUnauthenticated(registry.listConnections(recipient)))
+    .on('subscribed', resynchronizeSockets);
+
+  const stopHeartbeat = startHeartbeat(app.websocketServer);
+  app.addHook('onClose', async () => stopHeartbeat());
+
+  app.get('/live', { websocket: true, config: { isPublic: true } }, (socket) =>
+    startHandshake(socket, { authenticateToken: app.authenticateToken, registry }),
+  );
+}
+
+function closeAsUnauthenticated(connections) {
+  for (const { socket } of connections) socket.close(LIVE_CLOSE_UNAUTHENTICATED);
+}

@@ -1,0 +1,33 @@
+import { lockUser } from '../account/queries.js';
+import { buildInstantSql } from '../database/jsonSql.js';
+import { createPageQuery } from '../database/pageSql.js';
+import { createNotFoundError } from '../http/ApiError.js';
+
+const MARK_READ_SQL = 'UPDATE notifications SET read = true WHERE id = $1 AND user_id = $2 RETURNING id';
+
+// Selecting from sign_ins stores nothing for a sign-in that ended after the request was authenticated.
+const UPSERT_DEVICE_TOKEN_SQL = `
+  INSERT INTO device_tokens (token, platform, sign_in_id, user_id)
+  SELECT $2, $3, id, user_id FROM sign_ins WHERE id = $1 AND revocation_code IS NULL FOR KEY SHARE
+  ON CONFLICT (token) DO UPDATE
+  SET platform = excluded.platform, sign_in_id = excluded.sign_in_id, user_id = excluded.user_id, updated_at = now()`;
+
+export const listNotifications = createPageQuery({
+  table: 'notifications',
+  ownerColumn: 'user_id',
+  sortColumns: ['serial_number'],
+  columns: `id, user_id AS "userId", booking_id AS "bookingId", title, body, read, ${buildInstantSql('created_at')} AS at`,
+  extraColumns: ['(SELECT count(*) FROM notifications WHERE user_id = $1 AND NOT read) AS "unreadCount"'],
+});
+
+export async function setNotificationRead(transaction, userId, notificationId) {
+  const row = await transaction.queryRow(MARK_READ_SQL, [notificationId, userId]);
+  if (!row) throw createNotFoundError('notification', notificationId);
+}
+
+/** Replaces the sign-in's device token, and takes `token` from any other sign-in that held it. */
+export async function saveDeviceToken(transaction, user, { token, platform }) {
+  await lockUser(transaction, user.id);
+  await transaction.queryRows('DELETE FROM device_tokens WHERE sign_in_id = $1', [user.signInId]);
+  await transaction.queryRows(UPSERT_DEVICE_TOKEN_SQL, [user.signInId, token, platform]);
+}
