@@ -1,0 +1,16 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** The browser for Playwright's `executablePath`: `CHROMIUM_PATH`, else the first one on `PATH`. */
+export function findChromiumPath() {
+  const directories = process.env.PATH.split(path.delimiter);
+  const candidatePaths = EXECUTABLE_NAMES.flatMap((name) =>
+    directories.map((directory) => path.join(directory, name)),
+  );
+  const chromiumPath = process.env.CHROMIUM_PATH || candidatePaths.find(existsSync);
+  if (!chromiumPath)
+    throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
+  return chromiumPath;
+}
