@@ -28,6 +28,11 @@ function validatePin({ lat, lng }, context) {
   });
 }
 
+/** In a whole address, unlike an update, an absent coordinate means the same as `null`. */
+function validateWholePin({ lat = null, lng = null }, context) {
+  validatePin({ lat, lng }, context);
+}
+
 const addressFields = {
   label: createRequiredField('label', 'Choose or type a label, like Home.'),
   line1: createRequiredField('line1', 'Enter the house or flat and the street.'),
@@ -45,11 +50,11 @@ const addressFields = {
 };
 
 /** Body of `POST /addresses`. The server then converts `contactPhone` with the supplier's country. */
-export const addressCreateSchema = z.strictObject(addressFields).superRefine(validatePin);
+export const addressCreateSchema = z.strictObject(addressFields).superRefine(validateWholePin);
 
 /** Body of `PATCH /addresses/:id`. */
 export const addressUpdateSchema = z
-  .strictObject({ ...addressFields, expectedVersion: versionSchema })
+  .strictObject({ ...addressFields, expectedVersion: versionSchema.nullable() })
   .partial()
   .superRefine(validatePin);
 
@@ -57,5 +62,5 @@ export const addressUpdateSchema = z
 export function createAddressFormSchema(countryCode) {
   return z
     .object({ ...addressFields, contactPhone: createOptionalPhoneSchema(countryCode) })
-    .superRefine(validatePin);
+    .superRefine(validateWholePin);
 }

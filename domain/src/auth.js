@@ -13,9 +13,9 @@ export const signInCodeSchema = z
 
 /** Returns the code digits in `text`, which may be a partly typed code or a whole pasted SMS. */
 export function extractSignInCode(text) {
-  const digitGroups = normalizeNumericText(text).match(/\d+/g) ?? [];
-  const completeCode = digitGroups.find((group) => CODE_PATTERN.test(group));
-  return completeCode ?? digitGroups.join('').slice(0, SIGN_IN_CODE_LENGTH);
+  const normalizedText = normalizeNumericText(text);
+  const match = /(?:^|\D)\d{6}(?!\d)/.exec(normalizedText) ?? /\b\d{3}[ -]\d{3}\b/.exec(normalizedText);
+  return (match?.[0] ?? normalizedText).replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH);
 }
 
 export const codeRequestSchema = z.strictObject({ phone: phoneTextSchema });

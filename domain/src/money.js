@@ -3,9 +3,12 @@ import { MAX_COLLECTED_AMOUNT } from './limits.js';
 import { normalizeNumericText } from './text.js';
 
 const CURRENCY_PREFIX = /^(?:\p{Sc}|[a-z]{2,3}\.?)\s*/iu;
-const CURRENCY_SUFFIX = /(?:\p{Sc}|rs\.?|\/[-=])$/iu;
-// Ungrouped digits, or groups that end in three digits: 123,456 and the Indian 1,23,456.
-const WHOLE_PART = /^(?:\d*|[1-9]\d{0,2}(?:[,\s]\d{2,3})*[,\s]\d{3})$/;
+// An ISO 4217 code counts only in upper case, so that "2 lac" is not read as 2.
+const CURRENCY_SUFFIX = /(?:\p{Sc}|[Rr][Ss]\.?|[A-Z]{3}|\/[-=])$/u;
+// The whole part is ungrouped digits, or groups that end in three digits: 123,456 and the Indian 1,23,456.
+const DECIMAL_POINT_AMOUNT = /^(\d*|[1-9]\d{0,2}(?:[, ]\d{2,3})*[, ]\d{3})(?:\.(\d*))?$/;
+// A comma before fewer than three final digits cannot be a group separator.
+const DECIMAL_COMMA_AMOUNT = /^(\d*|[1-9]\d{0,2}(?:[. ]\d{3})+),(\d{0,2})$/;
 const TOO_LARGE_MESSAGE = 'This amount is too large.';
 const NEGATIVE_MESSAGE = 'The amount can’t be less than 0.';
 
@@ -24,11 +27,14 @@ export function parseAmountText(text, fractionDigits) {
   if (digits === '') return { message: 'Enter the amount collected.' };
   if (/^[-\u2212]/.test(digits)) return { message: NEGATIVE_MESSAGE };
 
-  // A comma before one or two final digits cannot be a group separator, so it is the decimal mark.
-  const [, whole = digits, fraction = ''] = /^(.*)(?:\.|,(?=\d{1,2}$))(\d*)$/.exec(digits) ?? [];
-  if (!WHOLE_PART.test(whole) || whole + fraction === '') {
-    return { message: 'Enter the amount in digits, like 1800.' };
+  const [, whole = '', fraction = ''] =
+    DECIMAL_POINT_AMOUNT.exec(digits) ?? DECIMAL_COMMA_AMOUNT.exec(digits) ?? [];
+  if (whole + fraction === '') return { message: 'Enter the amount in digits, like 1800.' };
+  // With three fraction digits, the comma in 1,800 could be either separator.
+  if (fractionDigits === 3 && /^[\d ]+,\d{3}$/.test(digits)) {
+    return { message: 'Remove the comma, or use a decimal point.' };
   }
+  if (fraction && fractionDigits === 0) return { message: 'Enter a whole amount, like 1800.' };
   if (fraction.length > fractionDigits) {
     return { message: `Use at most ${fractionDigits} digits after the decimal point.` };
   }

@@ -15,10 +15,12 @@ export function countCodePoints(text) {
   return Array.from(text).length;
 }
 
-/** Returns `text` trimmed, without invisible marks, and with the digits of other scripts converted to ASCII. */
+/** Returns `text` trimmed, without invisible marks, and with its digits, spaces and plus sign in ASCII. */
 export function normalizeNumericText(text) {
   return text
     .replace(INVISIBLE_MARKS, '')
+    .replace(/\s/g, ' ')
+    .replace('\uff0b', '+')
     .replace(/[\u0660-\uff19]/g, (character) => {
       const codePoint = character.charCodeAt(0);
       const zero = ZERO_CODE_POINTS.find((start) => codePoint >= start && codePoint <= start + 9);
@@ -37,9 +39,9 @@ function normalizeText(text, isMultiline) {
   return BLANK_TEXT.test(normalized) ? '' : normalized;
 }
 
-function createTextSchema({ maxLength, isMultiline = false, typeMessage }) {
+function createTextSchema({ maxLength, isMultiline = false, requiredMessage }) {
   return z
-    .string({ error: typeMessage })
+    .string({ error: ({ input }) => ((input ?? null) === null ? requiredMessage : 'Send this as text.') })
     .overwrite((text) => normalizeText(text, isMultiline))
     .refine((text) => !UNSUPPORTED_CHARACTER.test(text), {
       error: 'This has a hidden character that can’t be saved. Type it again.',
@@ -49,7 +51,7 @@ function createTextSchema({ maxLength, isMultiline = false, typeMessage }) {
 
 /** Text that must not be blank. Line breaks become spaces unless `isMultiline` is set. */
 export function createRequiredTextSchema({ requiredMessage, minLength = 1, ...options }) {
-  return createTextSchema({ ...options, typeMessage: requiredMessage })
+  return createTextSchema({ ...options, requiredMessage })
     .refine((text) => text !== '', { error: requiredMessage })
     .refine((text) => text === '' || countCodePoints(text) >= minLength, {
       error: `Use at least ${minLength} characters.`,
@@ -59,7 +61,7 @@ export function createRequiredTextSchema({ requiredMessage, minLength = 1, ...op
 
 /** Optional text: blank input becomes `null`, and an absent field stays absent. */
 export function createOptionalTextSchema(options) {
-  return createTextSchema({ ...options, typeMessage: 'Enter text, or leave this empty.' })
+  return createTextSchema(options)
     .meta({ maxLength: options.maxLength })
     .transform((text) => text || null)
     .nullish();
