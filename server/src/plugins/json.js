@@ -1,4 +1,6 @@
+import { isUtf8 } from 'node:buffer';
 import { validatorCompiler } from 'fastify-type-provider-zod';
+import { ApiError } from '../http/ApiError.js';
 
 const REPLY_HEADERS = { 'content-type': 'application/json; charset=utf-8', 'cache-control': 'no-store' };
 
@@ -10,12 +12,18 @@ export function registerJsonHandling(app) {
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(() => JSON.stringify);
 
-  // Many HTTP clients send the JSON content type with an empty body, which Fastify's parser rejects.
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.removeAllContentTypeParsers();
-  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body, done) =>
-    body === '' ? done(null) : parseJson(request, body, done),
-  );
+  app.addContentTypeParser('*', { parseAs: 'buffer' }, (request, body, done) => {
+    // For a POST without a body, axios and curl send a form content type and other clients the JSON one.
+    if (body.length === 0) return done(null);
+    if (request.mediaType !== 'application/json' || !isUtf8(body)) {
+      return done(
+        new ApiError('validation_failed', 'The body must be UTF-8 with Content-Type application/json.'),
+      );
+    }
+    parseJson(request, body.toString(), done);
+  });
 
   app.addHook('onRequest', (request, reply, done) => {
     reply.headers(REPLY_HEADERS);
