@@ -24,9 +24,6 @@ CREATE TABLE addresses (
 CREATE INDEX ON addresses (customer_id) WHERE NOT deleted;
 CREATE UNIQUE INDEX addresses_single_default_idx ON addresses (customer_id) WHERE is_default;
 
-CREATE FUNCTION trim_to_null(value text) RETURNS text LANGUAGE sql IMMUTABLE
-RETURN nullif(btrim(value, E' \t\r\n'), '');
-
 CREATE FUNCTION trim_address_fields() RETURNS trigger LANGUAGE plpgsql SET search_path = public, pg_temp AS $$
 BEGIN
   NEW.label := trim_to_null(NEW.label);
@@ -51,8 +48,8 @@ LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 DECLARE
   live_count integer;
 BEGIN
-  PERFORM FROM users WHERE id = NEW.customer_id AND role = 'customer' FOR NO KEY UPDATE;
-  IF NOT FOUND THEN
+  PERFORM lock_user(NEW.customer_id);
+  IF NOT EXISTS (SELECT FROM users WHERE id = NEW.customer_id AND role = 'customer') THEN
     RAISE EXCEPTION 'address %: customer_id % is not a customer', quote_nullable(NEW.label), NEW.customer_id
       USING ERRCODE = 'FF001';
   END IF;

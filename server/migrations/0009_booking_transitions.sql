@@ -1,9 +1,9 @@
 -- The API sets fullflame.actor_id for each transaction. NULL means a staff write. The setting is ignored for
--- roles without access to sign_ins, so the office's role cannot act as a customer or a driver.
+-- roles that cannot create sign-ins, so the office's role cannot act as a customer or a driver.
 CREATE FUNCTION get_actor_id() RETURNS uuid LANGUAGE sql STABLE
 RETURN CASE
   WHEN has_table_privilege(
-    coalesce(nullif(current_setting('role'), 'none')::name, session_user), 'sign_ins'::regclass, 'SELECT'
+    coalesce(nullif(current_setting('role'), 'none')::name, session_user), 'sign_ins'::regclass, 'INSERT'
   )
   -- A transaction-local setting reads '' after its transaction has ended.
   THEN nullif(current_setting('fullflame.actor_id', true), '')::uuid
@@ -61,13 +61,12 @@ END $$;
 CREATE TRIGGER _200_apply_status_transition BEFORE UPDATE ON bookings
 FOR EACH ROW WHEN (NEW.status IS DISTINCT FROM OLD.status) EXECUTE FUNCTION apply_status_transition();
 
--- The lock is its own statement, so that the count sees what the previous lock holder committed.
 CREATE FUNCTION enforce_active_booking_limit() RETURNS trigger
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 DECLARE
   active_numbers text[];
 BEGIN
-  PERFORM FROM users WHERE id = NEW.customer_id FOR NO KEY UPDATE;
+  PERFORM lock_user(NEW.customer_id);
   active_numbers := ARRAY(
     SELECT number FROM bookings WHERE customer_id = NEW.customer_id AND is_active_status(status)
   );

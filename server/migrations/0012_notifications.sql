@@ -13,13 +13,14 @@ CREATE INDEX notifications_user_idx ON notifications (user_id, serial_number DES
 CREATE INDEX notifications_unread_idx ON notifications (user_id) WHERE NOT read;
 CREATE INDEX notifications_push_pending_idx ON notifications (serial_number) WHERE push_pending;
 
-CREATE FUNCTION format_short_date(value date) RETURNS text LANGUAGE sql STABLE
-RETURN to_char(value::timestamp, 'Dy, FMDD Mon');
+-- A booking whose date has passed is due today.
+CREATE FUNCTION format_due_date(scheduled_date date, today date) RETURNS text LANGUAGE sql STABLE
+RETURN to_char(greatest(scheduled_date, today)::timestamp, 'Dy, FMDD Mon');
 
 CREATE FUNCTION notify_customer() RETURNS trigger
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 DECLARE
-  driver_first_name constant text := (SELECT split_part(btrim(name), ' ', 1) FROM users WHERE id = NEW.driver_id);
+  driver_first_name constant text := (SELECT split_part(name, ' ', 1) FROM users WHERE id = NEW.driver_id);
   event_name constant text := CASE
     WHEN NEW.status = OLD.status THEN 'rescheduled'
     WHEN OLD.status = 'failed' THEN 'rebooked'
@@ -29,8 +30,8 @@ DECLARE
 BEGIN
   INSERT INTO notifications (user_id, booking_id, title, body)
   SELECT NEW.customer_id, NEW.id, title,
-    format(body, NEW.number, format_short_date(NEW.scheduled_date), driver_first_name)
-  FROM (VALUES
+    format(body, NEW.number, format_due_date(NEW.scheduled_date, today), driver_first_name)
+  FROM supplier_calendar, (VALUES
     ('confirmed', 'Booking confirmed', '%1$s is confirmed for %2$s.'),
     ('assigned', 'Driver assigned', '%3$s will deliver %1$s.'),
     ('out_for_delivery', 'Out for delivery', '%3$s is on the way with %1$s.'),
@@ -53,8 +54,8 @@ LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 BEGIN
   INSERT INTO notifications (user_id, booking_id, title, body)
   SELECT driver_id, NEW.id, title,
-    format(body, NEW.number, NEW.address_snapshot ->> 'area', format_short_date(NEW.scheduled_date))
-  FROM (VALUES
+    format(body, NEW.number, NEW.address_snapshot ->> 'area', format_due_date(NEW.scheduled_date, today))
+  FROM supplier_calendar, (VALUES
     (NEW.status = 'cancelled', OLD.driver_id, 'Delivery cancelled', 'The office cancelled %1$s in %2$s.'),
     (NEW.status <> 'cancelled', NEW.driver_id, 'New delivery', '%1$s in %2$s, due %3$s.'),
     (NEW.driver_id <> OLD.driver_id, OLD.driver_id, 'Delivery reassigned', '%1$s has gone to another driver.')

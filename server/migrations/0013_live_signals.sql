@@ -24,6 +24,9 @@ CREATE TRIGGER _900_signal AFTER INSERT OR UPDATE ON supplier_settings
 FOR EACH ROW EXECUTE FUNCTION signal_row_change('{config,deliveries}');
 CREATE TRIGGER _900_signal AFTER INSERT OR UPDATE OR DELETE ON products
 FOR EACH ROW EXECUTE FUNCTION signal_row_change('{products}');
+-- A driver's summary lists the remaining cylinders under each product's current name and size.
+CREATE TRIGGER _910_signal_rename AFTER UPDATE ON products FOR EACH ROW
+WHEN ((NEW.name, NEW.size_kg) <> (OLD.name, OLD.size_kg)) EXECUTE FUNCTION signal_row_change('{deliveries}');
 CREATE TRIGGER _900_signal AFTER UPDATE ON users
 FOR EACH ROW WHEN (NEW IS DISTINCT FROM OLD) EXECUTE FUNCTION signal_row_change('{me}', 'id');
 CREATE TRIGGER _900_signal AFTER INSERT OR UPDATE OR DELETE ON driver_info

@@ -1,7 +1,7 @@
 import { buildInstantSql, buildObjectSql } from '../database/jsonSql.js';
 
 const USER_COLUMNS = `
-  id, phone, role, btrim(name) AS name, alt_phone AS "altPhone", email, active, push_enabled AS "pushEnabled",
+  id, phone, role, name, alt_phone AS "altPhone", email, active, push_enabled AS "pushEnabled",
   ${buildInstantSql('created_at')} AS "createdAt"`;
 
 const DRIVER_COLUMNS = `
@@ -18,12 +18,9 @@ export function getAccount(database, userId) {
   return database.queryJson(SELECT_ACCOUNT_SQL, [userId]);
 }
 
-/**
- * Serializes a user's check-then-write sequences. The lock is its own statement, so that the following ones see
- * what the previous holder committed.
- */
+/** Serializes a user's check-then-write sequences, across API instances and with the office. */
 export async function lockUser(transaction, userId) {
-  await transaction.queryRows('SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE', [userId]);
+  await transaction.queryRows('SELECT lock_user($1)', [userId]);
 }
 
 export async function updateAccount(transaction, userId, changes) {
