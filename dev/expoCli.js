@@ -8,5 +8,7 @@ export const EXPO_ENVIRONMENT = {
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
   EXPO_UNSTABLE_HEADLESS: '1',
+  // Headless mode would otherwise skip the web dependency check, with a warning.
+  EXPO_NO_WEB_SETUP: '0',
   BROWSER: 'none',
 };

@@ -100,6 +100,9 @@ form .grow {
 form > .controls {
   flex-basis: 564px;
 }
+[data-status='requested'] .controls {
+  justify-content: end;
+}
 
 .empty,
 .detail,
