@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { MAX_ITEM_QUANTITY, MAX_LENGTHS, MAX_TOTAL_QUANTITY } from './limits.js';
-import { dateSchema, idSchema, versionSchema } from './scalars.js';
+import { createCountSchema, dateSchema, idSchema, versionSchema } from './scalars.js';
 import { createOptionalTextSchema } from './text.js';
 
 export const ACTIVE_STATUSES = ['requested', 'confirmed', 'assigned', 'out_for_delivery'];
@@ -22,10 +22,8 @@ export function createItemListSchema(itemFields) {
     });
 }
 
-const quantityError = { error: `Choose from 1 to ${MAX_ITEM_QUANTITY} of each cylinder.` };
-
 export const bookingItemsSchema = createItemListSchema({
-  qty: z.int(quantityError).min(1, quantityError).max(MAX_ITEM_QUANTITY, quantityError),
+  qty: createCountSchema(1, MAX_ITEM_QUANTITY, `Choose from 1 to ${MAX_ITEM_QUANTITY} of each cylinder.`),
 }).refine((items) => sumQuantities(items) <= MAX_TOTAL_QUANTITY, {
   error: `One booking can have up to ${MAX_TOTAL_QUANTITY} cylinders.`,
 });

@@ -2,14 +2,13 @@ import { z } from 'zod';
 import { createItemListSchema } from './booking.js';
 import { MAX_EMPTIES_COLLECTED, MAX_ITEM_QUANTITY, MAX_LENGTHS } from './limits.js';
 import { collectedAmountSchema } from './money.js';
+import { createCountSchema } from './scalars.js';
 import { createOptionalTextSchema, createRequiredTextSchema } from './text.js';
 
 export const PAYMENT_MODES = ['cash', 'prepaid', 'none'];
 export const FAIL_REASONS = ['customer_absent', 'wrong_address', 'refused', 'other'];
 
 const noteOptions = { maxLength: MAX_LENGTHS.deliveryNote, isMultiline: true };
-const deliveredQuantityError = { error: 'Enter from 0 up to the ordered quantity.' };
-const emptiesError = { error: `Enter from 0 to ${MAX_EMPTIES_COLLECTED} empties.` };
 
 function validatePayment({ paymentMode, collectedAmount }, context) {
   const addIssue = (message) => context.addIssue({ code: 'custom', path: ['collectedAmount'], message });
@@ -24,12 +23,13 @@ export const deliveredTransitionSchema = z
   .strictObject({
     to: z.literal('delivered'),
     items: createItemListSchema({
-      deliveredQty: z
-        .int(deliveredQuantityError)
-        .min(0, deliveredQuantityError)
-        .max(MAX_ITEM_QUANTITY, deliveredQuantityError),
+      deliveredQty: createCountSchema(0, MAX_ITEM_QUANTITY, 'Enter from 0 up to the ordered quantity.'),
     }),
-    emptiesCollected: z.int(emptiesError).min(0, emptiesError).max(MAX_EMPTIES_COLLECTED, emptiesError),
+    emptiesCollected: createCountSchema(
+      0,
+      MAX_EMPTIES_COLLECTED,
+      `Enter from 0 to ${MAX_EMPTIES_COLLECTED} empties.`,
+    ),
     paymentMode: z.enum(PAYMENT_MODES, { error: 'Choose how the customer paid.' }),
     collectedAmount: collectedAmountSchema.nullish(),
     note: createOptionalTextSchema(noteOptions),

@@ -12,3 +12,13 @@ export const dateSchema = z.iso
   .refine((date) => !date.startsWith('0000'), { error: DATE_MESSAGE });
 
 export const versionSchema = z.int().min(1).max(MAX_POSTGRES_INTEGER);
+
+/** An integer from `min` to `max`. `rangeMessage` would mislead a client that sends "2", so text has its own. */
+export function createCountSchema(min, max, rangeMessage) {
+  return z
+    .int({
+      error: ({ input }) => (typeof input === 'string' && input ? 'Send this as a number.' : rangeMessage),
+    })
+    .min(min, { error: rangeMessage })
+    .max(max, { error: rangeMessage });
+}

@@ -72,6 +72,11 @@ describe('booking items', () => {
     });
   }
 
+  it('name the type, not the range, when a quantity is text', () => {
+    const items = [{ productId: buildProductId(0), qty: '2' }];
+    assert.deepEqual(getFieldMessages(bookingItemsSchema, items), { '0.qty': 'Send this as a number.' });
+  });
+
   it('refuse a repeated product, whatever the case of its id', () => {
     const items = ['a', 'A'].map((digit) => ({ productId: buildProductId(digit), qty: 5 }));
     assert.deepEqual(getFieldMessages(bookingItemsSchema, items), { '': 'List each product once.' });
