@@ -43,8 +43,13 @@ export async function createEmptyDatabase(databaseName) {
   );
 }
 
+/** WITH (FORCE) is not used: it fails when it meets an autovacuum worker, which only a superuser may terminate. */
 export async function dropDatabase(databaseName) {
-  await runMaintenanceQuery(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(databaseName)} WITH (FORCE)`);
+  await runMaintenanceQuery(
+    'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user',
+    [databaseName],
+  );
+  await runMaintenanceQuery(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(databaseName)}`);
 }
 
 /** Creates a database with a unique name. The caller must call `drop()`. */
