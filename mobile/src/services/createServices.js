@@ -1,0 +1,49 @@
+import { LIVE_RESOURCES } from '@fullflame/domain';
+import { hideToast } from '../utils/toast';
+import { createApiClient } from './apiClient';
+import { createDraftStore } from './draftStore';
+import { createInvalidator } from './invalidation';
+import { createLiveConnection } from './liveConnection';
+import { createPersistOptions, createQueryClient } from './queryCache';
+import { createSessionStore } from './sessionStore';
+
+/** Creates and connects the app's long-lived objects. */
+export function createServices(apiUrl, adapters) {
+  const { secureStore, storage } = adapters;
+  const queryClient = createQueryClient();
+  const draftStore = createDraftStore(storage);
+  const invalidateResources = createInvalidator(queryClient);
+
+  function clearUserData() {
+    queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'config' });
+    draftStore.resetDrafts();
+    hideToast();
+    return storage.getAllKeys().then((keys) => Promise.all(keys.map((key) => storage.removeItem(key))));
+  }
+
+  const sessionStore = createSessionStore({ secureStore, storage, clearUserData });
+  const apiClient = createApiClient({
+    apiUrl,
+    getToken: sessionStore.getToken,
+    onUnauthenticated: (code) => sessionStore.getToken() && sessionStore.endSession(code),
+  });
+
+  const liveConnection = createLiveConnection(apiUrl);
+  liveConnection.subscribe('invalidate', ({ resources }) => invalidateResources(resources));
+  // Anything may have changed while there was no socket.
+  liveConnection.subscribe('ready', () => invalidateResources(LIVE_RESOURCES));
+  // The refetch gets the 401, whose code explains the sign-out.
+  liveConnection.subscribe('rejected', () => invalidateResources(LIVE_RESOURCES));
+
+  return {
+    adapters,
+    apiClient,
+    draftStore,
+    invalidateResources,
+    liveConnection,
+    persistOptions: createPersistOptions(queryClient, storage),
+    pushRegistrar: adapters.createPushRegistrar({ liveConnection, storage }),
+    queryClient,
+    sessionStore,
+  };
+}

@@ -1,0 +1,44 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useServices } from '../context/ServicesContext';
+import { playErrorHaptic, playSuccessHaptic } from '../utils/haptics';
+import { useListQuery } from './listQueries';
+import { queryKeys } from './queryKeys';
+import { useKeyedWrite } from './useWrite';
+
+export function useStops(date) {
+  return useListQuery(queryKeys.stops(date), '/driver/deliveries', { date });
+}
+
+export function useDaySummary(date) {
+  const { apiClient } = useServices();
+  return useQuery({
+    queryKey: queryKeys.summary(date),
+    queryFn: () => apiClient.get('/driver/summary', { params: { date } }),
+  });
+}
+
+/** The cached summary with the latest date before `date`, as `{ data, dataUpdatedAt }`. */
+export function useEarlierSummary(date) {
+  return useQueryClient()
+    .getQueryCache()
+    .findAll({ queryKey: queryKeys.allSummaries })
+    .map((query) => query.state)
+    .filter(({ data }) => data?.date < date)
+    .sort((first, second) => (first.data.date < second.data.date ? 1 : -1))[0];
+}
+
+/** Posts to a booking's `transition` or `notes`. `onSaved` runs even if the screen has been left meanwhile. */
+export function useDeliveryWrite(bookingId, subresource, { initialKey, onSaved } = {}) {
+  const queryClient = useQueryClient();
+  return useKeyedWrite({
+    buildRequest: (data) => ({ url: `/bookings/${bookingId}/${subresource}`, data }),
+    initialKey,
+    resources: ['bookings', 'deliveries'],
+    onSuccess({ saved }) {
+      playSuccessHaptic();
+      if (subresource === 'transition') queryClient.setQueryData(queryKeys.booking(bookingId), saved);
+      onSaved?.();
+    },
+    onError: playErrorHaptic,
+  });
+}

@@ -1,0 +1,33 @@
+import { createStore } from '../utils/createStore';
+import { DAY_MS } from '../utils/dates';
+
+const STORAGE_KEY = 'drafts';
+const MAX_AGE_MS = 14 * DAY_MS;
+
+/** Form entries that survive a restart, by name. Nothing here is sent without a tap. */
+export function createDraftStore(storage) {
+  const { getState, setState, subscribe } = createStore({});
+
+  function writeDrafts(drafts) {
+    setState(drafts);
+    // With a full disk the entries remain in memory, and the form still works.
+    return storage.setItem(STORAGE_KEY, JSON.stringify(drafts)).catch(() => {});
+  }
+
+  return {
+    getState,
+    subscribe,
+    async restoreDrafts() {
+      const entries = Object.entries(JSON.parse((await storage.getItem(STORAGE_KEY)) ?? '{}'));
+      setState(Object.fromEntries(entries.filter(([, draft]) => Date.now() - draft.savedAt < MAX_AGE_MS)));
+    },
+    /** Merges `fields` into the draft. */
+    saveDraft: (name, fields) =>
+      writeDrafts({ ...getState(), [name]: { ...getState()[name], ...fields, savedAt: Date.now() } }),
+    removeDraft(name) {
+      const { [name]: removedDraft, ...otherDrafts } = getState();
+      if (removedDraft) writeDrafts(otherDrafts);
+    },
+    resetDrafts: () => setState({}),
+  };
+}
