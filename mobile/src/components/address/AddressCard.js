@@ -1,0 +1,39 @@
+import { View } from 'react-native';
+import { useIsOnline } from '../../services/deviceState';
+import { layout } from '../../styles/layout';
+import { colors } from '../../styles/tokens';
+import { CompactButton } from '../base/Button';
+import { Card } from '../base/Card';
+import { IconButton } from '../base/IconButton';
+import { SavedAddressDetails } from './SavedAddressDetails';
+
+export function AddressCard({ address, isBecomingDefault, onEdit, onSetDefault, onDelete }) {
+  const isOnline = useIsOnline();
+  const { label, isDefault } = address;
+  return (
+    <Card role="group" aria-label={label} isHighlighted={isDefault}>
+      <SavedAddressDetails address={address} />
+      <View style={layout.tightRow}>
+        <View style={[layout.fill, layout.wrapRow]}>
+          <CompactButton needsConnection label="Edit" aria-label={`Edit ${label}`} onPress={onEdit} />
+          {!isDefault && (
+            <CompactButton
+              needsConnection
+              label="Set as default"
+              aria-label={`Set as default: ${label}`}
+              isBusy={isBecomingDefault}
+              onPress={onSetDefault}
+            />
+          )}
+        </View>
+        <IconButton
+          label={`Delete ${label}`}
+          icon="trash-outline"
+          color={colors.danger}
+          disabled={!isOnline}
+          onPress={onDelete}
+        />
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,21 @@
+import { colors } from '../../styles/tokens';
+import { getPin } from '../../utils/addresses';
+import { IconText } from '../base/IconText';
+import { AddressSummary, DefaultTag } from './AddressSummary';
+import { DoorContactLine } from './DoorContactLine';
+
+/** Everything that is saved for one of the customer's addresses. */
+export function SavedAddressDetails({ address }) {
+  return (
+    <AddressSummary address={address} tag={address.isDefault && <DefaultTag />}>
+      <DoorContactLine address={address} />
+      {getPin(address) ? (
+        <IconText icon="location" color={colors.success}>
+          Pinned on the map
+        </IconText>
+      ) : (
+        <IconText icon="location-outline">No map pin</IconText>
+      )}
+    </AddressSummary>
+  );
+}

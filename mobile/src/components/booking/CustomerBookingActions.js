@@ -1,0 +1,65 @@
+import { ACTIVE_STATUSES } from '@fullflame/domain';
+import { useState } from 'react';
+import { useBookingCancellation } from '../../services/bookings';
+import { layout } from '../../styles/layout';
+import { SecondaryText } from '../base/AppText';
+import { Button } from '../base/Button';
+import { CallOfficeButton } from '../base/CallOfficeButton';
+import { WriteErrorNotice } from '../feedback/WriteErrorNotice';
+import { ConfirmSheet } from '../layout/ConfirmSheet';
+import { BookGasButton } from './BookGasButton';
+
+export function hasCustomerActions({ status }) {
+  return status === 'failed' || ACTIVE_STATUSES.includes(status);
+}
+
+function FailureActions({ booking: { failReason, addressSnapshot, items } }) {
+  return (
+    <>
+      {failReason === 'wrong_address' ? (
+        <BookGasButton
+          label="Fix address and book again"
+          icon={null}
+          screenName="AddressForm"
+          params={{ address: addressSnapshot, rebookItems: items }}
+        />
+      ) : (
+        <BookGasButton label="Book again" params={{ addressId: addressSnapshot.id, items }} />
+      )}
+      <CallOfficeButton />
+    </>
+  );
+}
+
+export function CustomerBookingActions({ booking }) {
+  const cancellation = useBookingCancellation();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const closeSheet = () => setIsConfirming(false);
+
+  if (booking.status === 'failed') return <FailureActions booking={booking} />;
+  if (!booking.allowedTransitions.includes('cancelled')) {
+    return (
+      <>
+        {!cancellation.error?.isRetryable && <WriteErrorNotice error={cancellation.error} />}
+        <SecondaryText style={layout.centeredText}>It’s too late to cancel in the app.</SecondaryText>
+        <CallOfficeButton />
+      </>
+    );
+  }
+  return (
+    <>
+      <Button needsConnection label="Cancel booking" variant="danger" onPress={() => setIsConfirming(true)} />
+      {isConfirming && (
+        <ConfirmSheet
+          title={`Cancel ${booking.number}?`}
+          message="This gas won’t be delivered. You can book again at any time."
+          confirmLabel="Yes, cancel it"
+          cancelLabel="Keep booking"
+          write={cancellation}
+          onConfirm={() => cancellation.submit(booking.id)}
+          onClose={closeSheet}
+        />
+      )}
+    </>
+  );
+}

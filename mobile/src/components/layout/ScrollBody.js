@@ -1,0 +1,52 @@
+import { createContext, useCallback, useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { spacing } from '../../styles/tokens';
+
+/** Provides `setRevealedView(view)`: the body keeps that view on screen, until it is called with `null`. */
+export const RevealContext = createContext(() => {});
+
+/** A screen's scrolling content. With `queries`, pulling down refetches them. */
+export function ScrollBody({ queries = [], children }) {
+  const scrollView = useRef(null);
+  const contentView = useRef(null);
+  const revealedView = useRef(null);
+  const viewport = useRef({ offset: 0, height: 0 });
+
+  const setRevealedView = useCallback((view) => {
+    revealedView.current = view;
+    view?.measureLayout(contentView.current, (left, top, width, height) => {
+      const minOffset = top + height + spacing.lg - viewport.current.height;
+      const offset = Math.min(Math.max(viewport.current.offset, minOffset), top - spacing.lg);
+      if (offset !== viewport.current.offset) scrollView.current?.scrollTo({ y: offset });
+    });
+  }, []);
+
+  // The keyboard shrinks the viewport after a field has taken the focus.
+  function handleLayout({ nativeEvent }) {
+    viewport.current.height = nativeEvent.layout.height;
+    setRevealedView(revealedView.current);
+  }
+
+  return (
+    <ScrollView
+      ref={scrollView}
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={usePullToRefresh(queries)}
+      scrollEventThrottle={16}
+      onScroll={({ nativeEvent }) => (viewport.current.offset = nativeEvent.contentOffset.y)}
+      onLayout={handleLayout}
+      contentContainerStyle={styles.container}
+    >
+      <View ref={contentView} collapsable={false} style={styles.content}>
+        <RevealContext value={setRevealedView}>{children}</RevealContext>
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1 },
+  content: { flexGrow: 1, gap: spacing.lg, padding: spacing.lg },
+});
