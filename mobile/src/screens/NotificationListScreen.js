@@ -1,0 +1,42 @@
+import { View } from 'react-native';
+import { AppText, SecondaryText } from '../components/base/AppText';
+import { Card } from '../components/base/Card';
+import { Tag } from '../components/base/Tag';
+import { EmptyState } from '../components/feedback/EmptyState';
+import { QueryList } from '../components/layout/QueryList';
+import { Screen } from '../components/layout/Screen';
+import { useSupplier } from '../context/SupplierContext';
+import { useOpenNotification } from '../hooks/useOpenNotification';
+import { useNotificationList } from '../services/notifications';
+import { layout } from '../styles/layout';
+
+function NotificationCard({ notification }) {
+  const { formatInstant } = useSupplier();
+  const openNotification = useOpenNotification();
+  return (
+    <Card onPress={() => openNotification(notification)}>
+      <View style={layout.tightStack}>
+        <View style={layout.spreadRow}>
+          <AppText variant="strong">{notification.title}</AppText>
+          {!notification.read && <Tag label="New" tone="accent" />}
+        </View>
+        <SecondaryText>{notification.body}</SecondaryText>
+        <SecondaryText variant="caption">{formatInstant(notification.at)}</SecondaryText>
+      </View>
+    </Card>
+  );
+}
+
+const renderNotification = ({ item }) => <NotificationCard notification={item} />;
+
+export function NotificationListScreen() {
+  return (
+    <Screen title="Notifications">
+      <QueryList
+        query={useNotificationList()}
+        renderItem={renderNotification}
+        emptyState={<EmptyState icon="notifications-outline" message="No notifications yet." />}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,94 @@
+import { formatPhoneNumber, SIGN_IN_CODE_LENGTH } from '@fullflame/domain';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { AppText, SecondaryText } from '../../components/base/AppText';
+import { CompactButton } from '../../components/base/Button';
+import { WriteErrorNotice } from '../../components/feedback/WriteErrorNotice';
+import { CodeInput } from '../../components/form/CodeInput';
+import { FieldFrame } from '../../components/form/FieldFrame';
+import { SubmitButton } from '../../components/form/SubmitButton';
+import { Screen } from '../../components/layout/Screen';
+import { ScrollBody } from '../../components/layout/ScrollBody';
+import { useCountdown } from '../../hooks/useCountdown';
+import { useRequestCode, useVerifyCode } from '../../services/session';
+import { layout } from '../../styles/layout';
+import { colors } from '../../styles/tokens';
+import { getErrorMessage } from '../../utils/errorMessages';
+import { showToast } from '../../utils/toast';
+
+const RESEND_DELAY_SECONDS = 60;
+
+const isCodeRejection = (error) => ['code_incorrect', 'code_void'].includes(error?.code);
+
+export function CodeEntryScreen({ navigation, route }) {
+  const { phone } = route.params;
+  const [code, setCode] = useState('');
+  const { remainingSeconds, restart } = useCountdown(RESEND_DELAY_SECONDS);
+  const codeRequest = useRequestCode();
+  const verification = useVerifyCode();
+  const { error } = verification;
+  const isCodeVoid = error?.code === 'code_void' || error?.attemptsRemaining === 0;
+  const canResend = remainingSeconds === 0 || isCodeVoid;
+
+  function verifyCode(completeCode) {
+    verification.submit(
+      { phone, code: completeCode },
+      { onError: (cause) => isCodeRejection(cause) && setCode('') },
+    );
+  }
+
+  function changeCode(nextCode) {
+    setCode(nextCode);
+    if (nextCode.length === SIGN_IN_CODE_LENGTH && nextCode !== code) verifyCode(nextCode);
+  }
+
+  function resendCode() {
+    codeRequest.submit(phone, {
+      onSuccess() {
+        restart();
+        setCode('');
+        verification.reset();
+        showToast({ title: 'New code sent' });
+      },
+    });
+  }
+
+  return (
+    <Screen
+      title="Enter your code"
+      footer={
+        <SubmitButton
+          write={verification}
+          error={isCodeRejection(error) ? null : error}
+          label="Sign in"
+          disabled={code.length < SIGN_IN_CODE_LENGTH}
+          onPress={() => verifyCode(code)}
+        />
+      }
+    >
+      <ScrollBody>
+        <View style={layout.tightStack}>
+          <SecondaryText variant="input">We sent a {SIGN_IN_CODE_LENGTH}-digit code to</SecondaryText>
+          <AppText variant="heading" color={colors.accentBright}>
+            {formatPhoneNumber(phone)}
+          </AppText>
+        </View>
+        <FieldFrame isRevealed errorMessage={isCodeRejection(error) && getErrorMessage(error)}>
+          {/* The key mounts a new, focused input once a void code has been replaced. */}
+          <CodeInput key={isCodeVoid} code={code} editable={!isCodeVoid} onChange={changeCode} />
+        </FieldFrame>
+        <View style={layout.wrapRow}>
+          <CompactButton
+            needsConnection
+            label={canResend ? 'Resend code' : `Resend in ${remainingSeconds} s`}
+            disabled={!canResend}
+            isBusy={codeRequest.isPending}
+            onPress={resendCode}
+          />
+          <CompactButton label="Change number" variant="text" onPress={() => navigation.goBack()} />
+        </View>
+        <WriteErrorNotice error={codeRequest.error} />
+      </ScrollBody>
+    </Screen>
+  );
+}
