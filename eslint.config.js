@@ -50,7 +50,13 @@ export default [
   },
   { files: ['mobile/test/**/*.js'], languageOptions: { globals: globals.jest } },
   {
-    files: ['dev/preview/**/*.js', 'dev/console/public/**/*.js', 'e2e/**/*.js', 'bench/app/**/*.js'],
+    files: [
+      'dev/preview/**/*.js',
+      'dev/console/public/**/*.js',
+      'dev/testing/previewBundle.js',
+      'e2e/**/*.js',
+      'bench/app/**/*.js',
+    ],
     languageOptions: { globals: globals.browser },
   },
   {
