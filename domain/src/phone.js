@@ -3,6 +3,9 @@ import { z } from 'zod';
 import { MAX_LENGTHS } from './limits.js';
 import { createOptionalTextSchema, createRequiredTextSchema, normalizeNumericText } from './text.js';
 
+// The database stores 7 to 15 digits. libphonenumber also accepts some shorter and longer numbers.
+const STORABLE_PHONE = /^\+\d{7,15}$/;
+
 /** A phone number as typed. Conversion to E.164 needs the supplier's country: see `createPhoneSchema`. */
 export const phoneTextSchema = createRequiredTextSchema({
   maxLength: MAX_LENGTHS.phone,
@@ -14,7 +17,9 @@ export const optionalPhoneTextSchema = createOptionalTextSchema({ maxLength: MAX
 function convertToE164(text, countryCode, context) {
   if (!text) return text;
   const phoneNumber = parsePhoneNumberFromString(normalizeNumericText(text), countryCode);
-  if (phoneNumber?.isValid() && !phoneNumber.ext) return phoneNumber.number;
+  if (phoneNumber?.isValid() && !phoneNumber.ext && STORABLE_PHONE.test(phoneNumber.number)) {
+    return phoneNumber.number;
+  }
   context.addIssue({ code: 'custom', message: 'Enter one complete phone number. Check the digits.' });
   return z.NEVER;
 }

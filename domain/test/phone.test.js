@@ -42,6 +42,8 @@ describe('a phone number in India', () => {
     '98765 43210 ext. 12',
     '98765 4321O',
     '9.87654E+09',
+    '+49 30 123456789012',
+    '+43 1110',
   ];
   testParsing(phoneSchema, [
     ...spellings.map((input) => [input, '+919876543210']),

@@ -10,6 +10,9 @@ const stack = await startCheckedStack();
 // After a success on these routes, the same request would no longer reach the write.
 const SINGLE_USE_ROUTE = /^POST \/(auth\/.*|bookings|bookings\/:id\/(cancel|transition))$|^DELETE/;
 
+// Each of these makes some PostgreSQL column type or constraint raise an error.
+const UNSTORABLE_VALUES = ['null\0', 'lone\udc00', 2 ** 31, -1, 0.5, null];
+
 const textArbitrary = fc.oneof(
   fc.string({ unit: 'binary' }),
   fc.string({ unit: fc.constantFrom(...'\'"\\%$;{}, 19+\n\u0085\u00a0\u200d🏠') }),
@@ -47,9 +50,7 @@ function createMutationArbitrary(value) {
   const likelyValidArbitraries =
     value && typeof value === 'object'
       ? Object.keys(value).map((key) =>
-          createMutationArbitrary(value[key]).map((part) =>
-            Object.assign(structuredClone(value), { [key]: part }),
-          ),
+          createMutationArbitrary(value[key]).map((part) => replaceAtPath(value, [key], part)),
         )
       : [createSameTypeArbitrary(value)];
   return fc.oneof(
@@ -77,23 +78,47 @@ function createRequestArbitrary(request) {
   return fc.oneof(...changeArbitraries.filter(Boolean)).map((changes) => ({ ...request, ...changes }));
 }
 
-for (const [routeIndex, [routeName, { buildBody }]] of Object.entries(ROUTES).entries()) {
+/** Lists the key paths of the scalars in `value`. */
+function listScalarPaths(value) {
+  if (!value || typeof value !== 'object') return [[]];
+  return Object.keys(value).flatMap((key) => listScalarPaths(value[key]).map((path) => [key, ...path]));
+}
+
+function replaceAtPath(value, [key, ...remainingPath], replacement) {
+  if (key === undefined) return replacement;
+  return Object.assign(structuredClone(value), {
+    [key]: replaceAtPath(value[key], remainingPath, replacement),
+  });
+}
+
+/** Mutations are functions of the request, because its ids change whenever the fixture is replaced. */
+function listMutations({ body }, firstSeed) {
+  const exhaustiveMutations = listScalarPaths(body ?? {}).flatMap((path) =>
+    UNSTORABLE_VALUES.map((value) => (request) => ({
+      ...request,
+      body: replaceAtPath(request.body, path, value),
+    })),
+  );
+  const randomMutations = Array.from(
+    { length: body ? 40 : 10 },
+    (_, index) => (request) =>
+      fc.sample(createRequestArbitrary(request), { seed: firstSeed + index, numRuns: 1, unbiased: true })[0],
+  );
+  return [...exhaustiveMutations, ...randomMutations];
+}
+
+for (const [routeIndex, routeName] of Object.keys(ROUTES).entries()) {
   it(`${routeName} answers no mutation of a valid request with a 5xx`, async () => {
-    let fixture = await createRouteFixture(stack);
+    const buildValidRequest = async () => buildRequest(routeName, await createRouteFixture(stack));
+    let validRequest = await buildValidRequest();
     let successCount = 0;
-    // A request holds the current fixture's ids, so each run draws one sample instead of using fc.assert.
-    for (let runIndex = 0; runIndex < (buildBody ? 50 : 12); runIndex += 1) {
-      const arbitrary = createRequestArbitrary(buildRequest(routeName, fixture));
-      const [{ owner, ...request }] = fc.sample(arbitrary, {
-        seed: routeIndex * 1000 + runIndex,
-        numRuns: 1,
-        unbiased: true,
-      });
+    for (const mutateRequest of listMutations(validRequest, routeIndex * 1000)) {
+      const { owner, ...request } = mutateRequest(validRequest);
       const response = await sendRequest(owner.api, request);
       assert.ok(response.status < 500, `${formatOutcome(response)} for ${JSON.stringify(request)}`);
       if (response.status >= 400) continue;
       successCount += 1;
-      if (SINGLE_USE_ROUTE.test(routeName)) fixture = await createRouteFixture(stack);
+      if (SINGLE_USE_ROUTE.test(routeName)) validRequest = await buildValidRequest();
     }
     assert.notEqual(successCount, 0, 'No mutated request passed validation.');
   });
