@@ -5,10 +5,10 @@ import { createNotFoundError } from '../http/ApiError.js';
 
 const MARK_READ_SQL = 'UPDATE notifications SET read = true WHERE id = $1 AND user_id = $2 RETURNING id';
 
-// Selecting from sign_ins stores nothing for a sign-in that ended after the request was authenticated.
+const LOCK_SIGN_IN_SQL = 'SELECT FROM sign_ins WHERE id = $1 AND revocation_code IS NULL FOR KEY SHARE';
+
 const UPSERT_DEVICE_TOKEN_SQL = `
-  INSERT INTO device_tokens (token, platform, sign_in_id, user_id)
-  SELECT $2, $3, id, user_id FROM sign_ins WHERE id = $1 AND revocation_code IS NULL FOR KEY SHARE
+  INSERT INTO device_tokens (token, platform, sign_in_id, user_id) VALUES ($1, $2, $3, $4)
   ON CONFLICT (token) DO UPDATE
   SET platform = excluded.platform, sign_in_id = excluded.sign_in_id, user_id = excluded.user_id, updated_at = now()`;
 
@@ -28,6 +28,8 @@ export async function setNotificationRead(transaction, userId, notificationId) {
 /** Replaces the sign-in's device token, and takes `token` from any other sign-in that held it. */
 export async function saveDeviceToken(transaction, user, { token, platform }) {
   await lockUser(transaction, user.id);
+  // The sign-in may have ended since authentication. Sign-out also locks it before its token, so neither deadlocks.
+  if (!(await transaction.queryRow(LOCK_SIGN_IN_SQL, [user.signInId]))) return;
   await transaction.queryRows('DELETE FROM device_tokens WHERE sign_in_id = $1', [user.signInId]);
-  await transaction.queryRows(UPSERT_DEVICE_TOKEN_SQL, [user.signInId, token, platform]);
+  await transaction.queryRows(UPSERT_DEVICE_TOKEN_SQL, [token, platform, user.signInId, user.id]);
 }

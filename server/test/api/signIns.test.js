@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { createHttpClient } from '../../../dev/testing/httpClient.js';
-import { assertOutcome } from '../support/assertions.js';
+import { assertOutcome, formatOutcome } from '../support/assertions.js';
 import { startCheckedStack } from '../support/checkedStack.js';
 import { createSignInClient } from '../support/signInClient.js';
 import { overrideSupplierSetting } from '../support/supplierSettings.js';
 
-const stack = await startCheckedStack();
+const stack = await startCheckedStack({ instanceCount: 2 });
 const { office, createCustomer, signInUser } = stack;
 const { verifyCode, receiveCode } = createSignInClient(stack);
 
@@ -76,4 +76,20 @@ it('a device token belongs to the latest sign-in that sent it, and replaces its 
   assertOutcome(await saveDeviceToken(newOwner, 'shared'), '204');
   await previousOwner.api.post('/auth/sign-out');
   assert.deepEqual(await listDeviceTokens(newOwner), ['shared']);
+});
+
+it('signing out while the device token is being replaced leaves no token, without a deadlock', async () => {
+  for (let index = 0; index < 30; index += 1) {
+    const customer = await createCustomer();
+    await saveDeviceToken(customer, 'previous');
+    const [tokenResponse, signOutResponse] = await stack.sendInParallel(
+      customer.token,
+      2,
+      (api, requestIndex) =>
+        requestIndex === 0 ? saveDeviceToken({ api }, 'replacement') : api.post('/auth/sign-out'),
+    );
+    assert.match(formatOutcome(tokenResponse), /^(204|401)/);
+    assertOutcome(signOutResponse, '204');
+    assert.deepEqual(await listDeviceTokens(customer), []);
+  }
 });
