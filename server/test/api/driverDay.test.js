@@ -1,11 +1,13 @@
 import assert from 'node:assert/strict';
 import { beforeEach, describe, it } from 'node:test';
+import { connectLiveClient } from '../../../dev/testing/liveClient.js';
 import { assertOutcome, assertProperties, listIds } from '../support/assertions.js';
 import { startCheckedStack, TODAY, TOMORROW, YESTERDAY } from '../support/checkedStack.js';
 import { readDriverDay } from '../support/driverDay.js';
 import { overrideSupplierSetting } from '../support/supplierSettings.js';
 
-const { office, clock, product, createBooking, createDriver, recordTransition } = await startCheckedStack();
+const { office, server, clock, product, createBooking, createDriver, recordTransition } =
+  await startCheckedStack();
 
 let driver;
 beforeEach(async () => (driver = await createDriver()));
@@ -171,4 +173,14 @@ it('orders the list by group, then by sequence with none last, then by booking n
   const started = await createStop('out_for_delivery');
   const { stops } = await readDriverDay(office, driver);
   assert.deepEqual(listIds(stops), listIds([started, ninth, tenth, ...unsequenced, delivered, failed]));
+});
+
+it('tells an open app to refetch the summary when a remaining product is renamed', async (testContext) => {
+  const { id: productId } = await office.insertRow('products', { name: 'Large', size_kg: 19, unit_price: 1 });
+  await createStop('assigned', { items: [{ productId, qty: 1 }] });
+  const client = await connectLiveClient(server.url, driver.token);
+  testContext.after(() => client.socket.close());
+  await office.updateRow('products', productId, { name: 'Commercial' });
+  await client.waitForMessage(({ resources }) => String(resources) === 'deliveries');
+  assert.equal((await getSummary()).remainingItems[0].name, 'Commercial');
 });
