@@ -1,6 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { ThemeProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { OfflineAnnouncer } from './src/components/feedback/OfflineBanner';
 import { ToastHost } from './src/components/feedback/ToastHost';
 import { StartupGate } from './src/components/layout/StartupGate';
 import { ServicesProvider } from './src/context/ServicesContext';
@@ -20,6 +21,7 @@ export function App({ apiUrl, adapters }) {
               <RootStack />
             </SupplierProvider>
             <ToastHost />
+            <OfflineAnnouncer />
           </StartupGate>
         </ServicesProvider>
       </ThemeProvider>

@@ -1,15 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
-import * as SecureStore from 'expo-secure-store';
 import { RefreshControl } from 'react-native';
 import { App } from './App';
 import { DatePickerDialog } from './src/adapters/DatePickerDialog';
 import { location } from './src/adapters/location';
 import { getMapView } from './src/adapters/mapView';
 import { createPushRegistrar } from './src/adapters/pushRegistrar';
+import { secureStore } from './src/adapters/secureStore';
 
 const adapters = {
-  secureStore: SecureStore,
+  secureStore,
   storage: AsyncStorage,
   location,
   createPushRegistrar,

@@ -10,6 +10,7 @@ export function usePullToRefresh(queries) {
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   async function refreshQueries() {
+    if (!isOnline) return;
     setIsRefreshing(true);
     await Promise.all(queries.map((query) => query.refetch()));
     setIsRefreshing(false);

@@ -43,6 +43,9 @@ const SCREENS_BY_ROLE = {
   },
 };
 
+// On iOS, a pan that starts near the map's left edge would be a back swipe.
+const OPTIONS_BY_SCREEN = { PinPicker: { gestureEnabled: false } };
+
 // Each booking gets its own screen instance, so one booking's state never shows on another's.
 const getScreenId = ({ params }) => params?.bookingId;
 
@@ -52,7 +55,13 @@ export function RootStack() {
     <NavigationContainer key={role} theme={navigationTheme} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: layout.fill }}>
         {Object.entries(SCREENS_BY_ROLE[role] ?? SIGN_IN_SCREENS).map(([name, component]) => (
-          <Stack.Screen key={name} name={name} component={component} getId={getScreenId} />
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={component}
+            getId={getScreenId}
+            options={OPTIONS_BY_SCREEN[name]}
+          />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

@@ -8,6 +8,7 @@ export const colors = {
   scrim: 'rgba(0,0,0,0.7)',
   accent: '#C9A84C',
   accentBright: '#E8C76B',
+  selection: 'rgba(201,168,76,0.4)',
   onAccent: '#000000',
   text: '#F0EFE8',
   secondary: '#9997A0',

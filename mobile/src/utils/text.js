@@ -2,6 +2,10 @@ export function formatCount(count, singular, plural = `${singular}s`) {
   return `${count} ${count === 1 ? singular : plural}`;
 }
 
+export function joinSentences(...sentences) {
+  return sentences.filter(Boolean).join('. ');
+}
+
 function splitWords(name) {
   return name.trim().split(/\s+/);
 }

@@ -1,7 +1,8 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { layout } from '../../styles/layout';
 import { radii, spacing, tones } from '../../styles/tokens';
+import { joinSentences } from '../../utils/text';
 import { AppText } from '../base/AppText';
 import { Icon } from '../base/Icon';
 
@@ -27,9 +28,7 @@ export function NoticeText({ tone, title, message }) {
 /** A tinted message. `children` are its action buttons. A `danger` notice is announced to screen readers. */
 export function Notice({ tone = 'accent', title, message, children }) {
   const isAlert = tone === 'danger';
-  useEffect(() => {
-    if (isAlert) AccessibilityInfo.announceForAccessibility(title ?? message);
-  }, [isAlert, title, message]);
+  useAnnouncement(isAlert && joinSentences(title, message));
 
   return (
     <View role={isAlert ? 'alert' : 'status'} style={[styles.notice, { backgroundColor: tones[tone].tint }]}>

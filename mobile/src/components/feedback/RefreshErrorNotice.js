@@ -9,12 +9,12 @@ export function useHasRefreshError(query) {
 }
 
 export function RefreshErrorNotice({ query }) {
-  const { formatInstant } = useSupplier();
+  const { clockOffsetMs, formatInstant } = useSupplier();
   if (!useHasRefreshError(query)) return null;
   return (
     <Notice
       title="Couldn’t refresh"
-      message={`This is how it stood at ${formatInstant(query.dataUpdatedAt)}.`}
+      message={`This is how it stood at ${formatInstant(query.dataUpdatedAt + clockOffsetMs)}.`}
     >
       <CompactButton label="Retry" icon="refresh" isBusy={query.isFetching} onPress={() => query.refetch()} />
     </Notice>

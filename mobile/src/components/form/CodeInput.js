@@ -3,6 +3,12 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { colors, radii } from '../../styles/tokens';
 import { AppText } from '../base/AppText';
 
+/** A whole code that is pasted after some typed digits replaces them. */
+function getNextCode(code, text) {
+  const insertedCode = text.startsWith(code) ? extractSignInCode(text.slice(code.length)) : '';
+  return insertedCode.length === SIGN_IN_CODE_LENGTH ? insertedCode : extractSignInCode(text);
+}
+
 /** Six boxes drawn under one invisible input, so that paste and SMS autofill work as in any text field. */
 export function CodeInput({ code, editable, onChange }) {
   return (
@@ -26,14 +32,14 @@ export function CodeInput({ code, editable, onChange }) {
       <TextInput
         aria-label="Sign-in code"
         autoFocus={editable}
-        caretHidden
         autoComplete="one-time-code"
         inputMode="numeric"
         keyboardAppearance="dark"
+        // Hides the caret too. `caretHidden` would also disable the Paste menu on Android.
         selectionColor="transparent"
         editable={editable}
         value={code}
-        onChangeText={(text) => onChange(extractSignInCode(text))}
+        onChangeText={(text) => onChange(getNextCode(code, text))}
         style={[StyleSheet.absoluteFill, styles.input]}
       />
     </View>
@@ -55,6 +61,12 @@ const styles = StyleSheet.create({
   },
   next: { borderColor: colors.accent },
   filled: { borderColor: colors.accent, backgroundColor: colors.accent },
-  // iOS sends no touches to a view with an opacity of 0.01 or less.
-  input: { opacity: 0.02, color: 'transparent' },
+  input: {
+    // iOS sends no touches to a view with an opacity of 0.01 or less.
+    opacity: 0.02,
+    color: 'transparent',
+    // The text is so narrow that a tap on any box puts the caret after the last digit.
+    fontSize: 1,
+    padding: 0,
+  },
 });

@@ -1,5 +1,6 @@
-import { useContext, useEffect, useRef } from 'react';
+import { useContext, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { colors } from '../../styles/tokens';
 import { AppText, SecondaryText } from '../base/AppText';
 import { RevealContext } from '../layout/ScrollBody';
@@ -8,18 +9,27 @@ import { RevealContext } from '../layout/ScrollBody';
 export function FieldFrame({ label, hint, errorMessage, isRevealed, children }) {
   const setRevealedView = useContext(RevealContext);
   const frameView = useRef(null);
+  // A multiline input grows as its text does.
+  const [height, setHeight] = useState(0);
+  // Of several errors, only that of the focused field is spoken: each announcement interrupts the previous one.
+  useAnnouncement(isRevealed && errorMessage);
   useEffect(() => {
     if (!isRevealed) return undefined;
     setRevealedView(frameView.current);
     return () => setRevealedView(null);
-  }, [isRevealed, errorMessage, setRevealedView]);
+  }, [isRevealed, errorMessage, height, setRevealedView]);
 
   return (
-    <View ref={frameView} collapsable={false} style={styles.frame}>
+    <View
+      ref={frameView}
+      collapsable={false}
+      style={styles.frame}
+      onLayout={({ nativeEvent }) => setHeight(Math.round(nativeEvent.layout.height))}
+    >
       {label && <SecondaryText>{label}</SecondaryText>}
       {children}
       {errorMessage ? (
-        <AppText role="alert" aria-live="polite" color={colors.danger}>
+        <AppText role="alert" color={colors.danger}>
           {errorMessage}
         </AppText>
       ) : (

@@ -1,7 +1,10 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { colors, radii, tones } from '../../styles/tokens';
 import { AppText } from '../base/AppText';
 import { Touchable } from '../base/Touchable';
+
+// iOS has no trait for a tab, so VoiceOver would read it as plain text.
+const SEGMENT_ROLE = Platform.select({ ios: 'button', default: 'tab' });
 
 export function SegmentedControl({ label, labelsByValue, value, onChange }) {
   return (
@@ -11,7 +14,7 @@ export function SegmentedControl({ label, labelsByValue, value, onChange }) {
         return (
           <Touchable
             key={segmentValue}
-            role="tab"
+            role={SEGMENT_ROLE}
             aria-selected={isSelected}
             style={[styles.segment, isSelected && styles.selected]}
             onPress={() => onChange(segmentValue)}

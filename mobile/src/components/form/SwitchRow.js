@@ -18,7 +18,8 @@ export function SwitchRow({ label, hint, value, disabled, onChange }) {
         <AppText variant="strong">{label}</AppText>
         <SecondaryText variant="caption">{hint}</SecondaryText>
       </View>
-      <Switch aria-label={label} value={value} disabled={disabled} onValueChange={onChange} />
+      {/* Unlike View, the native Switch ignores aria-label. */}
+      <Switch accessibilityLabel={label} value={value} disabled={disabled} onValueChange={onChange} />
     </Touchable>
   );
 }

@@ -1,10 +1,20 @@
 import { countCodePoints } from '@fullflame/domain';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { colors, radii, spacing, typography } from '../../styles/tokens';
 import { AppText } from '../base/AppText';
 import { FieldFrame } from './FieldFrame';
+
+// Android draws the highlight in exactly the given colour, so an opaque accent would hide the selected text.
+const SELECTION_COLORS = Platform.select({
+  android: {
+    selectionColor: colors.selection,
+    selectionHandleColor: colors.accent,
+    cursorColor: colors.accent,
+  },
+  default: { selectionColor: colors.accent },
+});
 
 /**
  * A text input bound to the field `name` of a react-hook-form `form`. The return key moves to `nextName`.
@@ -56,7 +66,7 @@ export function TextField({
           onBlur={() => setIsFocused(false)}
           keyboardAppearance="dark"
           placeholderTextColor={colors.hint}
-          selectionColor={colors.accent}
+          {...SELECTION_COLORS}
           maxFontSizeMultiplier={2}
           style={[styles.input, inputProps.multiline && styles.multiline]}
           {...nextFieldProps}
@@ -90,5 +100,6 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 92, textAlignVertical: 'top' },
+  // Longer text scrolls inside the input, which keeps the caret above the keyboard.
+  multiline: { minHeight: 92, maxHeight: 160, textAlignVertical: 'top' },
 });

@@ -6,6 +6,7 @@ import { colors, typography } from '../../styles/tokens';
 import { IconButton } from '../base/IconButton';
 
 const MAX_BADGE_COUNT = 9;
+const BADGE_SIZE = 18;
 
 export function NotificationBell() {
   const navigation = useNavigation();
@@ -19,7 +20,7 @@ export function NotificationBell() {
       onPress={() => navigation.navigate('NotificationList')}
     >
       {unreadCount > 0 && (
-        <Badge aria-hidden size={18} style={styles.badge}>
+        <Badge aria-hidden allowFontScaling={false} size={BADGE_SIZE} style={styles.badge}>
           {unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unreadCount}
         </Badge>
       )}
@@ -34,6 +35,8 @@ const styles = StyleSheet.create({
     top: 3,
     right: 2,
     fontSize: 11,
+    // The badge has a fixed height, and Paper divides its line height by the system font scale.
+    lineHeight: BADGE_SIZE,
     color: colors.onAccent,
     backgroundColor: colors.accentBright,
   },

@@ -15,6 +15,8 @@ export function ScrollBody({ queries = [], children }) {
 
   const setRevealedView = useCallback((view) => {
     revealedView.current = view;
+    // Before the first layout, every view would seem to be off screen.
+    if (viewport.current.height === 0) return;
     view?.measureLayout(contentView.current, (left, top, width, height) => {
       const minOffset = top + height + spacing.lg - viewport.current.height;
       const offset = Math.min(Math.max(viewport.current.offset, minOffset), top - spacing.lg);

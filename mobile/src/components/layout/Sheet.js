@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { Animated, Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,6 +13,8 @@ const ENTRY_OFFSET = 80;
 /** A bottom sheet, open while it is mounted. `children` scroll; `footer` holds the buttons. */
 export function Sheet({ title, footer, onClose, children }) {
   const insets = useSafeAreaInsets();
+  // A Modal would otherwise stay above a screen that opens over its own.
+  const isScreenFocused = useIsFocused();
   const [translateY] = useState(() => new Animated.Value(ENTRY_OFFSET));
   useEffect(() => {
     Keyboard.dismiss();
@@ -20,6 +23,7 @@ export function Sheet({ title, footer, onClose, children }) {
 
   return (
     <Modal
+      visible={isScreenFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
