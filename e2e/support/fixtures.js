@@ -36,7 +36,11 @@ export const test = baseTest.extend({
       await page.goto(url);
       return new AppPage(page, stack.server.url);
     });
-    await Promise.all(contexts.map((context) => context.close()));
+    for (const context of contexts) {
+      // An intercepted request that is still in flight would otherwise fail the test as the context closes.
+      await context.pages()[0]?.unrouteAll({ behavior: 'ignoreErrors' });
+      await context.close();
+    }
     expect(errors, 'console errors').toEqual([]);
   },
 });

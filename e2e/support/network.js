@@ -25,14 +25,27 @@ export function dropReplies(app, pattern) {
   });
 }
 
-/** The requests wait, and reach the server when the interception ends. */
-export async function holdRequests(app, pattern) {
-  const heldRoutes = [];
-  const endInterception = await interceptRequests(app, pattern, (route) => heldRoutes.push(route));
-  return async () => {
+async function interceptUntilReleased(app, pattern, handleRoute) {
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  const endInterception = await interceptRequests(app, pattern, (route) => handleRoute(route, released));
+  return () => {
     endInterception();
-    await Promise.all(heldRoutes.map((route) => route.continue()));
+    release();
   };
+}
+
+/** The requests wait, and reach the server when the interception ends. */
+export function holdRequests(app, pattern) {
+  return interceptUntilReleased(app, pattern, (route, released) => released.then(() => route.continue()));
+}
+
+/** The server handles the requests at once; its replies reach the app when the interception ends. */
+export function holdReplies(app, pattern) {
+  return interceptUntilReleased(app, pattern, async (route, released) => {
+    const [response] = await Promise.all([route.fetch(), released]);
+    await route.fulfill({ response });
+  });
 }
 
 /** For `beforeLoad`: the live socket opens but stays silent, so the app learns of a change only from a reply. */

@@ -1,4 +1,5 @@
 import { LIVE_RESOURCES } from '@fullflame/domain';
+import { persistQueryClientSave } from '@tanstack/react-query-persist-client';
 import { hideToast } from '../utils/toast';
 import { createApiClient } from './apiClient';
 import { createDraftStore } from './draftStore';
@@ -13,12 +14,15 @@ export function createServices(apiUrl, adapters) {
   const queryClient = createQueryClient();
   const draftStore = createDraftStore(storage);
   const invalidateResources = createInvalidator(queryClient);
+  const persistOptions = createPersistOptions(queryClient, storage);
 
-  function clearUserData() {
+  async function clearUserData() {
     queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'config' });
     draftStore.resetDrafts();
     hideToast();
-    return storage.getAllKeys().then((keys) => Promise.all(keys.map((key) => storage.removeItem(key))));
+    await Promise.all((await storage.getAllKeys()).map((key) => storage.removeItem(key)));
+    // The supplier's public settings are written back, so that Phone entry opens without the network.
+    await persistQueryClientSave({ queryClient, ...persistOptions });
   }
 
   const sessionStore = createSessionStore({ secureStore, storage, clearUserData });
@@ -41,7 +45,7 @@ export function createServices(apiUrl, adapters) {
     draftStore,
     invalidateResources,
     liveConnection,
-    persistOptions: createPersistOptions(queryClient, storage),
+    persistOptions,
     pushRegistrar: adapters.createPushRegistrar({ liveConnection, storage }),
     queryClient,
     sessionStore,
