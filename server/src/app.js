@@ -11,6 +11,7 @@ import { registerSignalListener } from './live/signalListener.js';
 import { registerPushDispatcher } from './notifications/pushDispatcher.js';
 import { registerNotificationRoutes } from './notifications/routes.js';
 import { registerAuthentication } from './plugins/authentication.js';
+import { registerConnectionDrain } from './plugins/connectionDrain.js';
 import { registerErrorHandlers, sendError, serializeErrorForLog } from './plugins/errors.js';
 import { registerExpiryPurge } from './plugins/expiryPurge.js';
 import { registerJsonHandling } from './plugins/json.js';
@@ -41,6 +42,7 @@ export async function buildApp({ pool, config, smsSender, pushSender, plugins = 
   for (const [plugin, options] of plugins) await app.register(plugin, options);
   await app.register(helmet, { contentSecurityPolicy: false });
 
+  registerConnectionDrain(app);
   registerJsonHandling(app);
   registerErrorHandlers(app);
   registerAuthentication(app);

@@ -9,6 +9,8 @@ import { assertDatabaseReady } from './startupChecks.js';
 
 // Longer than the slowest request, which is a code request that waits for SMTP.
 const SHUTDOWN_TIMEOUT_MS = 15_000;
+// close-with-grace aborts on a second signal. Ctrl-C and systemd cause two, because npm forwards its own copy.
+const STOP_SIGNALS = ['SIGTERM', 'SIGINT'];
 
 await runCommand('start', async (environment) => {
   const config = parseServerConfig(environment);
@@ -21,13 +23,17 @@ await runCommand('start', async (environment) => {
     smsSender: createSmsSender(config.sms),
     pushSender: createSocketPushSender(pool),
   });
+  const { close } = closeWithGrace(
+    { delay: SHUTDOWN_TIMEOUT_MS, logger: app.log, skip: STOP_SIGNALS },
+    async ({ err }) => {
+      if (err) app.log.error({ err }, 'Shutting down after an uncaught error');
+      await app.close();
+      await pool.end();
+    },
+  );
+  for (const signal of STOP_SIGNALS) process.on(signal, () => closeWithGrace.closing || close());
+
   await app.listen({ host: config.host, port: config.port }).catch((error) => {
     throw new Error(`${error.message}. Set HOST and PORT to a free local address.`);
-  });
-
-  closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: app.log }, async ({ err }) => {
-    if (err) app.log.error({ err }, 'Shutting down after an uncaught error');
-    await app.close();
-    await pool.end();
   });
 });
