@@ -8,13 +8,17 @@ import { createSocketRegistry } from './socketRegistry.js';
 const MAX_FRAME_BYTES = 1024;
 // A phone that lost its connection never answers a close frame, and must not delay shutdown.
 const CLOSE_TIMEOUT_MS = 2000;
+const UPGRADE_TIMEOUT_MS = 2000;
 
 export async function registerLiveRoutes(app) {
   await app.register(websocket, {
     options: { maxPayload: MAX_FRAME_BYTES, closeTimeout: CLOSE_TIMEOUT_MS },
     errorHandler: (error, socket) => socket.close(),
   });
+  app.server.on('upgrade', closeIfNotUpgraded);
   const registry = createSocketRegistry();
+  let revocationCount = 0;
+  const countRevocation = () => (revocationCount += 1);
 
   function sendMessage(recipient, message) {
     const text = JSON.stringify(message);
@@ -41,13 +45,27 @@ export async function registerLiveRoutes(app) {
     .on('push', ({ push, ...recipient }) => sendMessage(recipient, { type: 'push', ...push }))
     .on('revoke', (recipient) => closeAsUnauthenticated(registry.listConnections(recipient)))
     .on('subscribed', resynchronizeSockets);
+  // A subscription gap can hide a revocation.
+  app.signals.on('revoke', countRevocation).on('subscribed', countRevocation);
 
   const stopHeartbeat = startHeartbeat(app.websocketServer);
   app.addHook('onClose', async () => stopHeartbeat());
 
   app.get('/live', { websocket: true, config: { isPublic: true } }, (socket) =>
-    startHandshake(socket, { authenticateToken: app.authenticateToken, registry }),
+    startHandshake(socket, {
+      authenticateToken: app.authenticateToken,
+      registry,
+      getRevocationCount: () => revocationCount,
+    }),
   );
+}
+
+/**
+ * Node applies no HTTP timeout to an upgrade request's socket, so one for a path other than /live would stay open
+ * for ever. ws clears this timeout when it completes an upgrade.
+ */
+function closeIfNotUpgraded(request, socket) {
+  socket.setTimeout(UPGRADE_TIMEOUT_MS, () => socket.destroy());
 }
 
 function closeAsUnauthenticated(connections) {

@@ -12,6 +12,7 @@ const HEALTH_CHECK_INTERVAL_MS = 10_000;
 export function registerSignalListener(app, connectionOptions) {
   const signals = new EventEmitter();
   let activeClient = null;
+  let isInterrupted = false;
   let timer;
 
   function emitSignal({ payload }) {
@@ -30,9 +31,17 @@ export function registerSignalListener(app, connectionOptions) {
 
     function scheduleReconnect(error) {
       if (activeClient !== client) return;
-      app.log.warn({ reason: error.message || error.code }, 'Signal subscription lost; reconnecting');
+      if (!isInterrupted) app.log.warn({ reason: error.message || error.code }, 'Signal subscription lost');
+      isInterrupted = true;
       unsubscribe();
       timer = setTimeout(subscribe, RECONNECT_DELAY_MS);
+    }
+
+    // A connection that the network dropped reports nothing until it is used.
+    function scheduleHealthCheck() {
+      if (activeClient !== client) return;
+      const checkHealth = () => client.query(LISTEN_SQL).then(scheduleHealthCheck, scheduleReconnect);
+      timer = setTimeout(checkHealth, HEALTH_CHECK_INTERVAL_MS);
     }
 
     client.on('error', scheduleReconnect).on('notification', emitSignal);
@@ -43,8 +52,9 @@ export function registerSignalListener(app, connectionOptions) {
       scheduleReconnect(error);
     }
     if (activeClient !== client) return;
-    // A connection that the network dropped reports nothing until it is used.
-    timer = setInterval(() => client.query(LISTEN_SQL).catch(scheduleReconnect), HEALTH_CHECK_INTERVAL_MS);
+    scheduleHealthCheck();
+    if (isInterrupted) app.log.info('Signal subscription restored');
+    isInterrupted = false;
     signals.emit('subscribed');
   }
 
