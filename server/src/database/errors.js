@@ -12,9 +12,14 @@ const API_CODES_BY_SQLSTATE = {
 // lock timeout, and shutdown or statement timeout.
 const UNAVAILABLE_SQLSTATE = /^(08|25|28|3D|40|53|55|57)/;
 
+/** Whether an error from pg reports a lost or unresponsive connection, as opposed to a reply from PostgreSQL. */
+export function isConnectionError(error) {
+  return !(error instanceof pg.DatabaseError);
+}
+
 /** Rethrows an error from pg, as an ApiError unless it indicates a defect in the server. */
 export function throwTranslatedError(error) {
-  if (!(error instanceof pg.DatabaseError) || UNAVAILABLE_SQLSTATE.test(error.code)) {
+  if (isConnectionError(error) || UNAVAILABLE_SQLSTATE.test(error.code)) {
     throw new ApiError('database_unavailable', 'The database is unavailable or busy.', { cause: error });
   }
   const code = API_CODES_BY_SQLSTATE[error.code];

@@ -17,6 +17,8 @@ export function createPool(connectionString) {
     types: { getTypeParser },
     max: 10,
     keepAlive: true,
+    // The system default is two hours, by which time a firewall has dropped an idle connection.
+    keepAliveInitialDelayMillis: 30_000,
     // Prepared statements live as long as their connection.
     idleTimeoutMillis: 300_000,
     connectionTimeoutMillis: 5000,
