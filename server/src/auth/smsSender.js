@@ -13,10 +13,6 @@ export function buildTransportUrl(smtpUrl) {
   url.searchParams.set('opportunisticTLS', false);
   // The protocol log would contain codes and SMS_SUBJECT.
   url.searchParams.set('logger', false);
-  // The defaults are minutes long.
-  for (const name of ['dnsTimeout', 'connectionTimeout', 'greetingTimeout', 'socketTimeout']) {
-    url.searchParams.set(name, SEND_TIMEOUT_MS);
-  }
   return url.href;
 }
 
@@ -30,18 +26,11 @@ function buildRecipient({ gatewayTemplate, carrierTemplates }, phone, carrier) {
     .replace('{e164}', phone);
 }
 
-/** nodemailer's timeouts apply to each step; this one covers the whole exchange. */
-function sendWithTimeout(transport, message) {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(reject, SEND_TIMEOUT_MS, new Error(`SMTP send exceeded ${SEND_TIMEOUT_MS} ms.`));
-    transport.sendMail(message, (error) => {
-      clearTimeout(timer);
-      if (!error) return resolve();
-      // The text of a server's reply is left out of the log: it may quote the code or SMS_SUBJECT.
-      const reason = error.response ? `reply ${error.responseCode}` : error.message;
-      reject(new Error(`SMTP send failed at ${error.command} with ${error.code}: ${reason}`));
-    });
-  });
+/** The text of a server's reply is left out: it may quote the code or SMS_SUBJECT, and the error is logged. */
+function throwRedactedError({ response, responseCode, command, code, message }) {
+  throw new Error(
+    `SMTP send failed with ${code}: ${response ? `reply ${responseCode} to ${command}` : message}`,
+  );
 }
 
 /** Sends sign-in codes through the supplier's mail-to-SMS gateway. */
@@ -49,12 +38,16 @@ export function createSmsSender(smsConfig) {
   const transport = nodemailer.createTransport(buildTransportUrl(smsConfig.smtpUrl));
   return {
     async sendCode({ phone, carrier, code }) {
-      await sendWithTimeout(transport, {
-        from: smsConfig.from,
-        to: buildRecipient(smsConfig, phone, carrier),
-        subject: smsConfig.subject,
-        text: smsConfig.messageTemplate.replaceAll('{code}', code),
-      });
+      await transport
+        .sendMail({
+          from: smsConfig.from,
+          to: buildRecipient(smsConfig, phone, carrier),
+          subject: smsConfig.subject,
+          text: smsConfig.messageTemplate.replaceAll('{code}', code),
+          // nodemailer's own timeouts apply to each step, and are minutes long.
+          signal: AbortSignal.timeout(SEND_TIMEOUT_MS),
+        })
+        .catch(throwRedactedError);
     },
   };
 }

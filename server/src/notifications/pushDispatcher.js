@@ -1,4 +1,7 @@
+import AsyncLock from 'async-lock';
+
 const BATCH_SIZE = 100;
+const SEND_TIMEOUT_MS = 5000;
 const POLL_INTERVAL_MS = 15_000;
 
 // The claim commits before the send, so a push goes at most once across instances. The notification stays in
@@ -17,8 +20,13 @@ const CLAIM_PUSHES_SQL = `
   LEFT JOIN device_tokens ON device_tokens.user_id = claimed.user_id AND push_enabled
   ORDER BY serial_number`;
 
-/** Calls `pushSender.send(token, title, body, data)` for each new notification and device token. */
+/**
+ * Calls `pushSender.send(token, title, body, data)` for each new notification and device token: in order for one
+ * token, and concurrently for different ones. A send that fails or times out is logged and not repeated.
+ */
 export function registerPushDispatcher(app, pushSender) {
+  const tokenQueue = new AsyncLock({ maxExecutionTime: SEND_TIMEOUT_MS });
+  const activeSends = new Set();
   let currentRun = Promise.resolve();
   let isRunQueued = false;
   let isClosing = false;
@@ -26,17 +34,24 @@ export function registerPushDispatcher(app, pushSender) {
 
   async function sendPush({ token, title, body, ...data }) {
     try {
-      await pushSender.send(token, title, body, data);
+      await tokenQueue.acquire(token, async () => pushSender.send(token, title, body, data));
     } catch (error) {
-      app.log.warn({ err: error, ...data }, 'Push send failed');
+      app.log.warn({ reason: String(error).replaceAll(token, '[token]'), ...data }, 'Push send failed');
     }
+  }
+
+  function startSend(push) {
+    const send = sendPush(push).then(() => activeSends.delete(send));
+    activeSends.add(send);
   }
 
   async function dispatchPendingPushes() {
     isRunQueued = false;
     while (!isClosing) {
       const pushes = await app.database.queryRows(CLAIM_PUSHES_SQL);
-      for (const push of pushes) if (push.token) await sendPush(push);
+      for (const push of pushes) if (push.token) startSend(push);
+      // A backlog stays in the table, where it survives a restart.
+      while (activeSends.size >= BATCH_SIZE) await Promise.race(activeSends);
       if (pushes.length < BATCH_SIZE) return;
     }
   }
@@ -56,9 +71,12 @@ export function registerPushDispatcher(app, pushSender) {
   app.addHook('onReady', async () => {
     pollTimer = setInterval(queueDispatch, POLL_INTERVAL_MS);
   });
-  app.addHook('onClose', async () => {
+  app.addHook('preClose', async () => {
     isClosing = true;
     clearInterval(pollTimer);
+  });
+  app.addHook('onClose', async () => {
     await currentRun;
+    await Promise.all(activeSends);
   });
 }
