@@ -2,9 +2,17 @@ import { z } from 'zod';
 
 const CARRIER_TEMPLATE_PREFIX = 'SMS_GATEWAY_TEMPLATE_';
 
+const ENCODING_HINT = 'with the password percent-encoded';
+
 const databaseUrlSchema = z
-  .string({ error: 'a PostgreSQL URL, such as postgres://user:password@host/fullflame' })
-  .regex(/^postgres(ql)?:\/\//);
+  .string({ error: `a PostgreSQL URL, such as postgres://user:password@host/fullflame, ${ENCODING_HINT}` })
+  .regex(/^postgres(ql)?:\/\//)
+  // A URL for a Unix socket may have a user and no host, which the URL standard does not allow.
+  .refine((url) => URL.canParse(url.replace('@/', '@localhost/')) && !url.includes('#'));
+
+const hostSchema = z
+  .string({ error: 'an IP address or a host name, without a scheme or a port' })
+  .refine((host) => z.union([z.hostname(), z.ipv6()]).safeParse(host).success);
 
 const gatewayTemplateSchema = z
   .string({ error: 'a mail address with {national}, {digits} or {e164}, such as {national}@sms.example.com' })
@@ -12,8 +20,8 @@ const gatewayTemplateSchema = z
 
 const proxyAddressSchema = z
   .union([z.enum(['loopback', 'linklocal', 'uniquelocal']), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])
-  // A very short prefix would let any client forge X-Forwarded-For and evade the rate limit.
-  .refine((address) => !/\/[0-6]$/.test(address));
+  // A very short prefix, or ::ffff:0:0/96 (all of IPv4), would let any client forge X-Forwarded-For.
+  .refine((address) => !/\/[0-6]$|^::ffff:.*\//i.test(address));
 
 function splitList(text) {
   return text.split(',').map((entry) => entry.trim());
@@ -22,12 +30,12 @@ function splitList(text) {
 // Each `error` completes the sentence "Set it to ...".
 const serverVariableSchemas = {
   DATABASE_URL: databaseUrlSchema,
-  HOST: z.string().default('127.0.0.1'),
+  HOST: hostSchema.default('127.0.0.1'),
   PORT: z.coerce.number({ error: 'a port number from 0 to 65535' }).int().min(0).max(65535).default(4000),
   SMTP_URL: z.url({
     protocol: /^smtps?$/,
     hostname: /./,
-    error: 'an SMTP URL, such as smtps://user:password@mail.example.com',
+    error: `an SMTP URL, such as smtps://user:password@mail.example.com, ${ENCODING_HINT}`,
   }),
   SMS_FROM: z
     .string({ error: 'the sender address, such as codes@example.com' })
@@ -57,7 +65,7 @@ function parseVariable(environment, name, schema) {
 function parseCarrierTemplates(environment) {
   return new Map(
     Object.keys(environment)
-      .filter((name) => name.startsWith(CARRIER_TEMPLATE_PREFIX) && environment[name])
+      .filter((name) => name.startsWith(CARRIER_TEMPLATE_PREFIX) && environment[name]?.trim())
       .map((name) => [
         name.slice(CARRIER_TEMPLATE_PREFIX.length).toUpperCase(),
         parseVariable(environment, name, gatewayTemplateSchema),

@@ -10,6 +10,11 @@ await runCommand('migrate', async (environment) => {
   await assertDatabaseSupported(pool);
   await pool.end();
 
-  const migrationNames = await applyMigrations(databaseUrl);
+  const migrationNames = await applyMigrations(databaseUrl).catch((error) => {
+    throw new Error(
+      `${error.message}. No migration was applied. ` +
+        'DATABASE_URL must name a database that is only for Fullflame, and the role that owns it.',
+    );
+  });
   console.log(migrationNames.length ? `Applied ${migrationNames.join(', ')}.` : 'No migration is pending.');
 });
