@@ -18,7 +18,7 @@ function formatBanner({ previewUrl, consoleUrl, apiUrl }) {
   return `
 Fullflame is running. Press Ctrl-C to stop.
 
-  App           ${previewUrl}
+  App           ${previewUrl}   (blank for about a minute on the first run, while it is bundled)
   Dev console   ${consoleUrl}   (sign-in codes and the back office)
   API           ${apiUrl}
 
