@@ -4,7 +4,7 @@ import { after, test } from 'node:test';
 import { connectLiveClient, openLiveSocket } from '../../../dev/testing/liveClient.js';
 import { startTestStack } from '../../../dev/testing/testStack.js';
 import { waitUntil } from '../../../dev/testing/waitUntil.js';
-import { flushSignals } from './liveSupport.js';
+import { exchangePing, flushSignals } from './liveSupport.js';
 
 const stack = await startTestStack();
 const { url } = stack.server;
@@ -70,7 +70,8 @@ test('a message after the handshake is closed with 1008', async () => {
   assert.equal(await waitForCloseCode(client), 1008);
 });
 
-test('an invalid upgrade request for any path is answered, and its connection is closed', async (context) => {
+test('an invalid upgrade request for any path is answered, and only its connection is closed', async (context) => {
+  const upgradedClient = await connectLiveClient(url, token);
   async function requestUpgrade(path) {
     const socket = net.connect(new URL(url).port, '127.0.0.1');
     context.after(() => socket.destroy());
@@ -84,4 +85,5 @@ test('an invalid upgrade request for any path is answered, and its connection is
   }
   const statuses = await Promise.all(['/live', '/me', '/missing', '/%zz'].map(requestUpgrade));
   assert.deepEqual(statuses, ['400', '401', '404', '400']);
+  await exchangePing(upgradedClient);
 });
