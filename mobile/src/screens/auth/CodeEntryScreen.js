@@ -29,6 +29,7 @@ export function CodeEntryScreen({ navigation, route }) {
   const { error } = verification;
   const isCodeVoid = error?.code === 'code_void' || error?.attemptsRemaining === 0;
   const canResend = remainingSeconds === 0 || isCodeVoid;
+  const resendLabel = codeRequest.error?.isRetryable ? 'Retry' : 'Resend code';
 
   function verifyCode(completeCode) {
     verification.submit(
@@ -77,17 +78,17 @@ export function CodeEntryScreen({ navigation, route }) {
           {/* The key mounts a new, focused input once a void code has been replaced. */}
           <CodeInput key={isCodeVoid} code={code} editable={!isCodeVoid} onChange={changeCode} />
         </FieldFrame>
+        <WriteErrorNotice error={codeRequest.error} />
         <View style={layout.wrapRow}>
           <CompactButton
             needsConnection
-            label={canResend ? 'Resend code' : `Resend in ${remainingSeconds} s`}
+            label={canResend ? resendLabel : `Resend in ${remainingSeconds} s`}
             disabled={!canResend}
             isBusy={codeRequest.isPending}
             onPress={resendCode}
           />
           <CompactButton label="Change number" variant="text" onPress={() => navigation.goBack()} />
         </View>
-        <WriteErrorNotice error={codeRequest.error} />
       </ScrollBody>
     </Screen>
   );

@@ -1,7 +1,7 @@
 import { createPhoneSchema, getCallingCode } from '@fullflame/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, Keyboard, StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import logoImage from '../../../assets/logo.png';
 import { AppText, SecondaryText } from '../../components/base/AppText';
@@ -26,13 +26,15 @@ export function PhoneEntryScreen({ navigation }) {
   });
   const isUnregistered = codeRequest.error?.code === 'not_registered';
 
-  const sendCode = form.handleSubmit(({ phone }) =>
+  const sendCode = form.handleSubmit(({ phone }) => {
+    // Code entry's KeyboardAvoidingView would ignore a keyboard that is already open when it mounts.
+    Keyboard.dismiss();
     codeRequest.submit(phone, {
       onSuccess: () => navigation.navigate('CodeEntry', { phone }),
       onError: (error) =>
         error.code === 'not_registered' && form.setError('phone', { message: getErrorMessage(error) }),
-    }),
-  );
+    });
+  });
 
   return (
     <Screen
@@ -65,6 +67,7 @@ export function PhoneEntryScreen({ navigation }) {
           inputMode="tel"
           autoComplete="tel"
           returnKeyType="send"
+          onChange={() => codeRequest.error && codeRequest.reset()}
           onSubmitEditing={sendCode}
         />
         {(isUnregistered || endCode === 'account_deactivated') && <CallOfficeButton />}
