@@ -1,12 +1,12 @@
-import { useReadNotification } from '../services/notifications';
+import { useMarkRead } from '../services/notifications';
 import { useOpenBooking } from './useOpenBooking';
 
 /** Returns a function that marks a notification as read and opens its booking. */
 export function useOpenNotification() {
-  const readWrite = useReadNotification();
+  const markRead = useMarkRead();
   const openBooking = useOpenBooking();
   return ({ id, bookingId, read }) => {
-    if (!read) readWrite.submit(id);
+    if (!read) markRead({ id });
     if (bookingId) openBooking(bookingId);
   };
 }
