@@ -16,26 +16,26 @@ export function buildOrder(choices, { products, addresses, today }) {
   };
 }
 
-/** Sentences for the customer about what differs between the order they reviewed and the current one. */
-export function listOrderChanges(reviewedOrder, order, { formatMoney, formatDate }) {
+/** Sentences for the customer about what differs between the order they accepted and the current one. */
+export function listOrderChanges(acceptedOrder, order, { formatMoney, formatDate }) {
   const changes = [];
-  for (const reviewedItem of reviewedOrder.items) {
-    const item = order.items.find(({ id }) => id === reviewedItem.id);
-    const name = formatProductName(reviewedItem);
+  for (const acceptedItem of acceptedOrder.items) {
+    const item = order.items.find(({ id }) => id === acceptedItem.id);
+    const name = formatProductName(acceptedItem);
     if (!item) changes.push(`${name} is no longer available.`);
-    else if (item.unitPrice !== reviewedItem.unitPrice) {
+    else if (item.unitPrice !== acceptedItem.unitPrice) {
       changes.push(
-        `${name} now costs ${formatMoney(item.unitPrice)}, not ${formatMoney(reviewedItem.unitPrice)}.`,
+        `${name} now costs ${formatMoney(item.unitPrice)}, not ${formatMoney(acceptedItem.unitPrice)}.`,
       );
     }
   }
-  const { label, version } = reviewedOrder.address;
+  const { label, version } = acceptedOrder.address;
   if (!order.address) changes.push(`The address ${label} was deleted.`);
   else if (order.address.version !== version)
     changes.push(`The address ${label} was changed. Check it below.`);
-  if (order.date !== reviewedOrder.date) {
+  if (order.date !== acceptedOrder.date) {
     changes.push(
-      `${formatDate(reviewedOrder.date)} has passed, so the date is now ${formatDate(order.date)}.`,
+      `${formatDate(acceptedOrder.date)} has passed, so the date is now ${formatDate(order.date)}.`,
     );
   }
   return changes;

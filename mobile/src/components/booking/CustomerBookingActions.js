@@ -2,10 +2,11 @@ import { ACTIVE_STATUSES } from '@fullflame/domain';
 import { useState } from 'react';
 import { useBookingCancellation } from '../../services/bookings';
 import { layout } from '../../styles/layout';
+import { getErrorMessage } from '../../utils/errorMessages';
+import { showToast } from '../../utils/toast';
 import { SecondaryText } from '../base/AppText';
 import { Button } from '../base/Button';
 import { CallOfficeButton } from '../base/CallOfficeButton';
-import { WriteErrorNotice } from '../feedback/WriteErrorNotice';
 import { ConfirmSheet } from '../layout/ConfirmSheet';
 import { BookGasButton } from './BookGasButton';
 
@@ -24,7 +25,7 @@ function FailureActions({ booking: { failReason, addressSnapshot, items } }) {
           params={{ address: addressSnapshot, rebookItems: items }}
         />
       ) : (
-        <BookGasButton label="Book again" params={{ addressId: addressSnapshot.id, items }} />
+        <SecondaryText style={layout.centeredText}>The office can send it out again.</SecondaryText>
       )}
       <CallOfficeButton />
     </>
@@ -34,13 +35,23 @@ function FailureActions({ booking: { failReason, addressSnapshot, items } }) {
 export function CustomerBookingActions({ booking }) {
   const cancellation = useBookingCancellation();
   const [isConfirming, setIsConfirming] = useState(false);
-  const closeSheet = () => setIsConfirming(false);
+
+  function closeSheet() {
+    setIsConfirming(false);
+    cancellation.reset();
+  }
+
+  // A toast outlives these actions, which the reload may remove.
+  function reportStaleBooking(error) {
+    if (error.code !== 'booking_changed') return;
+    closeSheet();
+    showToast({ tone: 'danger', title: getErrorMessage(error) });
+  }
 
   if (booking.status === 'failed') return <FailureActions booking={booking} />;
   if (!booking.allowedTransitions.includes('cancelled')) {
     return (
       <>
-        {!cancellation.error?.isRetryable && <WriteErrorNotice error={cancellation.error} />}
         <SecondaryText style={layout.centeredText}>It’s too late to cancel in the app.</SecondaryText>
         <CallOfficeButton />
       </>
@@ -56,7 +67,7 @@ export function CustomerBookingActions({ booking }) {
           confirmLabel="Yes, cancel it"
           cancelLabel="Keep booking"
           write={cancellation}
-          onConfirm={() => cancellation.submit(booking.id)}
+          onConfirm={() => cancellation.submit(booking.id, { onError: reportStaleBooking })}
           onClose={closeSheet}
         />
       )}

@@ -8,6 +8,7 @@ import { ProgressSegments } from '../../components/base/ProgressSegments';
 import { SectionLabel } from '../../components/base/SectionLabel';
 import { ValueRow } from '../../components/base/ValueRow';
 import { AddressStep } from '../../components/booking/AddressStep';
+import { DoubleTapGuard } from '../../components/booking/DoubleTapGuard';
 import { ProductStep } from '../../components/booking/ProductStep';
 import { ReviewStep } from '../../components/booking/ReviewStep';
 import { SubmitButton } from '../../components/form/SubmitButton';
@@ -16,6 +17,7 @@ import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { Toolbar } from '../../components/layout/Toolbar';
 import { useSupplier } from '../../context/SupplierContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBookingOrder } from '../../hooks/useBookingOrder';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useAddressList } from '../../services/addresses';
@@ -34,11 +36,12 @@ const noteResolver = zodResolver(z.object({ note: bookingNoteSchema }));
 function BookingSteps({ navigation, params, products, addresses }) {
   const { formatMoney } = useSupplier();
   const [stepIndex, setStepIndex] = useState(PRODUCT_STEP);
-  const { order, changes, setQuantity, selectAddress, selectDate, markReviewed } = useBookingOrder({
-    params,
-    products,
-    addresses,
-  });
+  const { order, changes, setQuantity, selectAddress, selectDate, acceptItems, acceptAddress } =
+    useBookingOrder({
+      params,
+      products,
+      addresses,
+    });
   const noteForm = useForm({ defaultValues: { note: '' }, resolver: noteResolver });
   const creation = useCreateBooking();
   const { allowLeave, discardSheet } = useLeaveGuard({
@@ -46,13 +49,26 @@ function BookingSteps({ navigation, params, products, addresses }) {
     onBack: stepIndex > PRODUCT_STEP ? () => setStepIndex(stepIndex - 1) : undefined,
   });
 
-  /** Opens Review with the current order, or the earlier step that the order now lacks. */
-  function reviewOrder() {
-    if (order.items.length === 0) return setStepIndex(PRODUCT_STEP);
-    if (!order.address) return setStepIndex(ADDRESS_STEP);
-    markReviewed();
+  useAnnouncement(STEP_LABELS[stepIndex]);
+
+  function openAddressStep() {
+    acceptItems();
+    setStepIndex(ADDRESS_STEP);
+  }
+
+  function openReviewStep() {
+    acceptAddress();
     if (creation.error) creation.reset();
-    return setStepIndex(REVIEW_STEP);
+    setStepIndex(REVIEW_STEP);
+  }
+
+  /** Stays on Review, or returns to the step whose entry the changes removed. */
+  function acceptChanges() {
+    acceptItems();
+    selectDate(order.date);
+    if (order.items.length === 0) setStepIndex(PRODUCT_STEP);
+    else if (!order.address) setStepIndex(ADDRESS_STEP);
+    else openReviewStep();
   }
 
   function openSavedBooking({ saved, isEarlierAttempt }) {
@@ -80,23 +96,19 @@ function BookingSteps({ navigation, params, products, addresses }) {
             label={formatCount(sumQuantities(order.items), 'cylinder')}
             value={formatMoney(calculateTotal(order.items))}
           />
-          <Button
-            label="Continue"
-            disabled={order.items.length === 0}
-            onPress={() => setStepIndex(ADDRESS_STEP)}
-          />
+          <Button label="Continue" disabled={order.items.length === 0} onPress={openAddressStep} />
         </>
       ),
     },
     {
       content: <AddressStep addresses={addresses} selectedId={order.address?.id} onSelect={selectAddress} />,
-      footer: <Button label="Continue" disabled={!order.address} onPress={reviewOrder} />,
+      footer: <Button label="Continue" disabled={!order.address} onPress={openReviewStep} />,
     },
     {
       content: <ReviewStep order={order} changes={changes} noteForm={noteForm} onDateChange={selectDate} />,
       footer:
         changes.length > 0 ? (
-          <Button label="OK, continue" variant="secondary" onPress={reviewOrder} />
+          <Button label="OK, continue" variant="secondary" onPress={acceptChanges} />
         ) : (
           <SubmitButton write={creation} label="Confirm" onPress={confirmBooking} />
         ),
@@ -104,10 +116,13 @@ function BookingSteps({ navigation, params, products, addresses }) {
   ];
 
   return (
-    <Screen title={TITLE} footer={steps[stepIndex].footer}>
+    <Screen
+      title={TITLE}
+      footer={<DoubleTapGuard key={`${stepIndex}:${changes}`}>{steps[stepIndex].footer}</DoubleTapGuard>}
+    >
       <Toolbar>
         <ProgressSegments stepIndex={stepIndex} stepCount={steps.length} />
-        <SectionLabel aria-live="polite">{STEP_LABELS[stepIndex]}</SectionLabel>
+        <SectionLabel>{STEP_LABELS[stepIndex]}</SectionLabel>
       </Toolbar>
       <ScrollBody key={stepIndex}>{steps[stepIndex].content}</ScrollBody>
       {discardSheet}
