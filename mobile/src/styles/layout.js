@@ -2,8 +2,8 @@ import { StyleSheet } from 'react-native';
 import { spacing } from './tokens';
 
 export const layout = StyleSheet.create({
-  fill: { flex: 1 },
-  shrink: { flexShrink: 1 },
+  fill: { flex: 1, minWidth: 0 },
+  shrink: { flexShrink: 1, minWidth: 0 },
   grow: { flexGrow: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   tightRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },

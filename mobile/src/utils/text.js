@@ -14,8 +14,8 @@ export function getFirstName(name) {
   return splitWords(name)[0];
 }
 
-/** The first letters of the first and last words, skipping punctuation and digits. */
+/** The first letters of the first and last words, skipping punctuation, digits and emoji. */
 export function getInitials(name) {
-  const letters = splitWords(name).flatMap((word) => word.match(/[^!-@[-`{-~]/u) ?? []);
+  const letters = splitWords(name).flatMap((word) => word.match(/\p{L}/u) ?? []);
   return (letters.length > 1 ? [letters[0], letters.at(-1)] : letters).join('').toUpperCase();
 }
