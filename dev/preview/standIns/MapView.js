@@ -4,6 +4,8 @@ import { View } from 'react-native';
 // A region's deltas span this many pixels.
 const REGION_SIZE = 400;
 const TILE_SIZE = 240;
+const MIN_SPAN = 0.0005;
+const MAX_SPAN = 1;
 
 const STREET_TILE = `url("data:image/svg+xml,${encodeURIComponent(`
   <svg xmlns="http://www.w3.org/2000/svg" width="${TILE_SIZE}" height="${TILE_SIZE}">
@@ -16,7 +18,7 @@ const STREET_TILE = `url("data:image/svg+xml,${encodeURIComponent(`
     <path d="M0 50h240M40 0v240" stroke="#3A3A4C" stroke-width="10"/>
   </svg>`)}")`;
 
-/** react-native-maps' MapView over a repeating drawn street pattern. It pans by dragging and reports regions. */
+/** react-native-maps' MapView over a repeating drawn street pattern. Dragging pans it and the wheel zooms it. */
 export function MapView({
   ref,
   initialRegion,
@@ -30,15 +32,21 @@ export function MapView({
   const drag = useRef(null);
   const degreesPerPixel = region.latitudeDelta / REGION_SIZE;
 
+  function moveToRegion(nextRegion, details) {
+    onRegionChangeStart?.(region, details);
+    setRegion(nextRegion);
+    onRegionChangeComplete?.(nextRegion, details);
+  }
+
   useImperativeHandle(ref, () => ({
-    animateToRegion(nextRegion) {
-      onRegionChangeStart?.(region, { isGesture: false });
-      setRegion(nextRegion);
-      onRegionChangeComplete?.(nextRegion, { isGesture: false });
-    },
+    animateToRegion: (nextRegion) => moveToRegion(nextRegion, { isGesture: false }),
   }));
 
-  const dragHandlers = {
+  const gestureHandlers = {
+    onWheel({ deltaY }) {
+      const span = Math.min(MAX_SPAN, Math.max(MIN_SPAN, region.latitudeDelta * 2 ** (deltaY / 200)));
+      moveToRegion({ ...region, latitudeDelta: span, longitudeDelta: span }, { isGesture: true });
+    },
     onPointerDown({ currentTarget, pointerId, clientX, clientY }) {
       currentTarget.setPointerCapture(pointerId);
       drag.current = { startX: clientX, startY: clientY, startRegion: region };
@@ -68,6 +76,7 @@ export function MapView({
       <div
         data-testid={testID}
         data-center={`${region.latitude.toFixed(5)},${region.longitude.toFixed(5)}`}
+        data-span={region.latitudeDelta}
         style={{
           flex: 1,
           background: `${STREET_TILE} ${offsetX}px ${offsetY}px`,
@@ -75,7 +84,7 @@ export function MapView({
           touchAction: 'none',
           userSelect: 'none',
         }}
-        {...(scrollEnabled && dragHandlers)}
+        {...(scrollEnabled && gestureHandlers)}
       />
     </View>
   );

@@ -4,6 +4,10 @@ import { getPin } from './addresses';
 const STREET_SPAN = 0.003;
 const NEIGHBORHOOD_SPAN = 0.02;
 const CITY_SPAN = 0.12;
+// Above this span, a house is smaller than the tip of the pin.
+export const MAX_PRECISE_SPAN = 0.01;
+// As a fraction of the span: about two points on screen.
+const CENTER_TOLERANCE = 0.004;
 
 export function getPinRegion({ lat, lng }, span = STREET_SPAN) {
   return { latitude: lat, longitude: lng, latitudeDelta: span, longitudeDelta: span };
@@ -27,4 +31,13 @@ export function convertToPin({ latitude, longitude, accuracy }) {
 
 export function formatPin({ lat, lng }) {
   return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+}
+
+/** A map reports its centre with rounding errors, so the comparison has a tolerance. */
+export function hasSameCenter(region, otherRegion) {
+  const distance = Math.hypot(
+    region.latitude - otherRegion.latitude,
+    region.longitude - otherRegion.longitude,
+  );
+  return distance <= CENTER_TOLERANCE * Math.max(region.latitudeDelta, otherRegion.latitudeDelta);
 }

@@ -1,6 +1,4 @@
-import { StyleSheet, View } from 'react-native';
 import { useAdapters } from '../../context/ServicesContext';
-import { colors, radii, spacing } from '../../styles/tokens';
 import { CompactButton } from '../base/Button';
 import { Notice } from '../feedback/Notice';
 
@@ -25,27 +23,14 @@ function describeResult({ status, accuracy, hasMap }) {
   };
 }
 
-/** Why "Use my location" failed, or how accurate its fix is. Over a map it floats, so the map never resizes. */
-export function LocationFeedback({ status, accuracy, isOverMap = false }) {
+/** Why "Use my location" failed, or how accurate its fix is. */
+export function LocationFeedback({ status, accuracy }) {
   const { location, MapView } = useAdapters();
   const noticeProps = describeResult({ status, accuracy, hasMap: Boolean(MapView) });
   if (!noticeProps) return null;
   return (
-    <View style={isOverMap && styles.overlay}>
-      <Notice {...noticeProps}>
-        {status === 'blocked' && <CompactButton label="Open Settings" onPress={location.openSettings} />}
-      </Notice>
-    </View>
+    <Notice {...noticeProps}>
+      {status === 'blocked' && <CompactButton label="Open Settings" onPress={location.openSettings} />}
+    </Notice>
   );
 }
-
-const styles = StyleSheet.create({
-  overlay: {
-    position: 'absolute',
-    top: spacing.sm,
-    left: spacing.sm,
-    right: spacing.sm,
-    borderRadius: radii.tile,
-    backgroundColor: colors.panel,
-  },
-});
