@@ -3,9 +3,8 @@ import { previewOptions } from '../previewOptions';
 
 const simulatedStatus = previewOptions.location;
 
-function getBrowserPosition(options) {
-  return new Promise((resolve, reject) => navigator.geolocation.getCurrentPosition(resolve, reject, options));
-}
+// A browser prompts only when a position is requested, so the permission call starts the request for the fix.
+let positionRequest;
 
 /** expo-location's surface over the browser's geolocation. */
 export const location = {
@@ -14,16 +13,20 @@ export const location = {
   async requestForegroundPermissionsAsync() {
     if (simulatedStatus)
       return { granted: simulatedStatus === 'unavailable', canAskAgain: simulatedStatus !== 'blocked' };
-    // A browser prompts only when a position is requested, and never again after a refusal.
-    const granted = await getBrowserPosition({ maximumAge: Infinity, timeout: 1000 }).then(
+    const permission = await navigator.permissions.query({ name: 'geolocation' });
+    positionRequest = new Promise((resolve, reject) =>
+      navigator.geolocation.getCurrentPosition(resolve, reject),
+    );
+    const isAllowed = positionRequest.then(
       () => true,
       (error) => error.code !== error.PERMISSION_DENIED,
     );
-    return { granted, canAskAgain: false };
+    const granted = permission.state === 'granted' || (await isAllowed);
+    return { granted, canAskAgain: permission.state !== 'denied' };
   },
 
   getCurrentPositionAsync: () =>
-    simulatedStatus === 'unavailable' ? new Promise(() => {}) : getBrowserPosition({ maximumAge: 0 }),
+    simulatedStatus === 'unavailable' ? new Promise(() => {}) : positionRequest,
 
   openSettings: () => showToast({ tone: 'info', message: 'On a phone, this opens Settings.' }),
 };
