@@ -4,15 +4,16 @@ import { useMemo, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useSupplier } from '../context/SupplierContext';
 import { useSaveAddress } from '../services/addresses';
-import { getAddressFormValues, hasMovedUnderPin } from '../utils/addressForm';
+import { getAddressFormValues, hasMovedUnderPin, hasSameValues } from '../utils/addressForm';
 
-const isConflictError = (error) => ['address_changed', 'not_found'].includes(error?.code);
+const CONFLICT_ERROR_CODES = ['address_changed', 'not_found'];
 
 /**
  * The state of Add and Edit address. `initialAddress` fills the form once, and is edited if it is in `addresses`;
- * later refetches never touch what was typed. `prompt` is the open question: `pin`, `conflict` or `earlierAttempt`.
+ * later refetches never touch what was typed. `failedAddress` is a booking's copy that a driver could not find.
+ * `prompt` is the open question: `pin`, `uncorrected`, `conflict` or `earlierAttempt`.
  */
-export function useAddressForm({ initialAddress, addresses, onSaved }) {
+export function useAddressForm({ initialAddress, failedAddress, addresses, onSaved }) {
   const { countryCode } = useSupplier();
   const resolver = useMemo(() => zodResolver(createAddressFormSchema(countryCode)), [countryCode]);
   const form = useForm({ defaultValues: getAddressFormValues(initialAddress), resolver });
@@ -21,7 +22,7 @@ export function useAddressForm({ initialAddress, addresses, onSaved }) {
 
   const [baseAddress, setBaseAddress] = useState(() => findAddress(initialAddress));
   const [prompt, setPrompt] = useState(null);
-  const hasAskedAboutPin = useRef(false);
+  const askedPrompts = useRef(new Set());
 
   const latestAddress = findAddress(baseAddress);
   // While a save is unanswered, a newer version may be that save itself; the server decides on Retry.
@@ -29,31 +30,54 @@ export function useAddressForm({ initialAddress, addresses, onSaved }) {
   const hasConflict =
     Boolean(baseAddress) && !isSaveUnanswered && !(latestAddress?.version <= baseAddress.version);
 
-  function handleSuccess({ saved, isEarlierAttempt }) {
-    setBaseAddress(saved);
-    if (isEarlierAttempt) setPrompt('earlierAttempt');
-    else onSaved(saved);
+  /** Returns the question to ask, once, before `fields` are saved. */
+  function findPrompt(fields) {
+    if (hasMovedUnderPin(form.formState.defaultValues, fields)) return 'pin';
+    const isUncorrected =
+      failedAddress && hasSameValues(getAddressFormValues(failedAddress), getAddressFormValues(fields));
+    return isUncorrected ? 'uncorrected' : null;
   }
 
-  /** Validates the form, then updates `targetAddress` or, without one, creates an address. */
-  function saveOver(targetAddress) {
-    setPrompt(null);
+  function handleError({ code, fields = {} }) {
+    if (CONFLICT_ERROR_CODES.includes(code)) setPrompt('conflict');
+    Object.entries(fields).forEach(([name, message], index) =>
+      form.setError(name, { message }, { shouldFocus: index === 0 }),
+    );
+  }
+
+  /** Updates `targetAddress` or, without one, creates an address. */
+  function submitFields(targetAddress, { isDefault, ...fields }) {
     setBaseAddress(targetAddress);
-    return form.handleSubmit(({ isDefault, ...fields }) => {
-      if (!hasAskedAboutPin.current && hasMovedUnderPin(form.formState.defaultValues, fields)) {
-        hasAskedAboutPin.current = true;
-        setPrompt('pin');
-        return;
-      }
-      write.submit(
-        { baseAddress: targetAddress, fields: isDefault ? { ...fields, isDefault } : fields },
-        { onSuccess: handleSuccess, onError: (error) => isConflictError(error) && setPrompt('conflict') },
-      );
-    })();
+    const nextPrompt = findPrompt(fields);
+    if (nextPrompt && !askedPrompts.current.has(nextPrompt)) {
+      askedPrompts.current.add(nextPrompt);
+      setPrompt(nextPrompt);
+      return;
+    }
+    const submittedValues = form.getValues();
+    write.submit(
+      { baseAddress: targetAddress, fields: isDefault ? { ...fields, isDefault } : fields },
+      {
+        onSuccess({ saved, isEarlierAttempt }) {
+          setBaseAddress(saved);
+          // Text may be typed, or a location fix may arrive, while the request is running.
+          if (isEarlierAttempt || !hasSameValues(submittedValues, form.getValues()))
+            setPrompt('earlierAttempt');
+          else onSaved(saved);
+        },
+        onError: handleError,
+      },
+    );
   }
 
-  function loadLatestAddress() {
-    form.reset(getAddressFormValues(latestAddress));
+  function saveAddress() {
+    setPrompt(null);
+    form.handleSubmit((fields) =>
+      hasConflict ? setPrompt('conflict') : submitFields(baseAddress, fields),
+    )();
+  }
+
+  function closeConflict() {
     write.reset();
     setBaseAddress(latestAddress);
     setPrompt(null);
@@ -68,8 +92,15 @@ export function useAddressForm({ initialAddress, addresses, onSaved }) {
     // A conflict that the server reported is shown once the refetch has brought the other version.
     prompt: prompt === 'conflict' && !hasConflict ? null : prompt,
     closePrompt: () => setPrompt(null),
-    saveAddress: () => (hasConflict ? setPrompt('conflict') : saveOver(baseAddress)),
-    saveOverLatestAddress: () => saveOver(latestAddress),
-    loadLatestAddress,
+    saveAddress,
+    saveOverLatestAddress() {
+      closeConflict();
+      form.handleSubmit((fields) => submitFields(latestAddress, fields))();
+    },
+    loadLatestAddress() {
+      closeConflict();
+      askedPrompts.current.clear();
+      form.reset(getAddressFormValues(latestAddress), { keepFieldsRef: true });
+    },
   };
 }

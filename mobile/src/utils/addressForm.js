@@ -20,3 +20,7 @@ export function hasMovedUnderPin(address, fields) {
   const hasSamePin = fields.lat !== null && fields.lat === address.lat && fields.lng === address.lng;
   return hasSamePin && LOCATION_FIELDS.some((name) => fields[name] !== address[name]);
 }
+
+export function hasSameValues(formValues, otherFormValues) {
+  return Object.keys(formValues).every((name) => formValues[name] === otherFormValues[name]);
+}

@@ -11,7 +11,10 @@ export function ActiveBookingsNotice({ addressId, onNavigate }) {
   const bookings = activeBookings.filter((booking) => booking.addressSnapshot.id === addressId);
   if (bookings.length === 0) return null;
 
-  const numbers = bookings.map((booking) => booking.number).join(' and ');
+  const numbers = bookings
+    .map((booking) => booking.number)
+    .join(', ')
+    .replace(/, ([^,]+)$/, ' and $1');
   const canCancel = bookings.some((booking) => booking.allowedTransitions.includes('cancelled'));
   return (
     <Notice
@@ -25,7 +28,8 @@ export function ActiveBookingsNotice({ addressId, onNavigate }) {
       {bookings.map(({ id, number }) => (
         <CompactButton
           key={id}
-          label={`Open ${number}`}
+          label={number}
+          aria-label={`Open ${number}`}
           onPress={() => {
             onNavigate?.();
             openBooking(id);

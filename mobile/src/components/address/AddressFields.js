@@ -40,7 +40,9 @@ export function AddressFields({ form }) {
         nextName="line2"
         label="Address line 1"
         placeholder="Flat or house number, street"
-        autoComplete="address-line1"
+        // On Android, `address-line1` and `address-line2` are mapped to the state and city hints.
+        autoComplete="street-address"
+        textContentType="streetAddressLine1"
       />
       <TextField
         {...fieldProps}
@@ -49,7 +51,8 @@ export function AddressFields({ form }) {
         label="Address line 2"
         isOptional
         placeholder="Building or block"
-        autoComplete="address-line2"
+        autoComplete="off"
+        textContentType="streetAddressLine2"
       />
       <TextField {...fieldProps} name="area" nextName="city" label="Area" textContentType="sublocality" />
       <TextField
@@ -102,7 +105,8 @@ export function DriverFields({ form }) {
         label="Who to call at the door"
         isOptional
         placeholder="If it isn’t you"
-        autoComplete="name"
+        // Autofill would offer the customer’s own name and number.
+        autoComplete="off"
       />
       <TextField
         form={form}
@@ -110,7 +114,7 @@ export function DriverFields({ form }) {
         label="Their phone number"
         isOptional
         inputMode="tel"
-        autoComplete="tel"
+        autoComplete="off"
         returnKeyType="done"
       />
     </>

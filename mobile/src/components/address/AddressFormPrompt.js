@@ -28,6 +28,15 @@ function describePinPrompt({ saveAddress, closePrompt }, { openPicker, removePin
   };
 }
 
+function describeUncorrectedPrompt({ saveAddress, closePrompt }) {
+  return {
+    title: 'You haven’t changed the address',
+    message: 'The driver couldn’t find it last time. A pin, a landmark or instructions would help.',
+    mainAction: { label: 'Correct the address', needsConnection: false, onPress: closePrompt },
+    otherActions: [{ label: 'It’s right, book again', needsConnection: true, onPress: saveAddress }],
+  };
+}
+
 function describeConflictPrompt({ latestAddress, saveOverLatestAddress, loadLatestAddress }, onLeave) {
   if (!latestAddress) {
     return {
@@ -60,6 +69,7 @@ function describeEarlierAttemptPrompt({ baseAddress, saveAddress }, onSaved) {
 export function AddressFormPrompt({ addressForm, formPin, onSaved, onLeave }) {
   const { title, message, address, mainAction, otherActions } = {
     pin: describePinPrompt(addressForm, formPin),
+    uncorrected: describeUncorrectedPrompt(addressForm),
     conflict: describeConflictPrompt(addressForm, onLeave),
     earlierAttempt: describeEarlierAttemptPrompt(addressForm, onSaved),
   }[addressForm.prompt];

@@ -26,10 +26,33 @@ function DefaultSwitch({ form, addresses, latestAddress }) {
   );
 }
 
+function RebookingNotice({ failedAddress, latestAddress }) {
+  if (latestAddress?.version > failedAddress.version) {
+    return (
+      <Notice
+        tone="info"
+        message="This address has changed since that delivery. Check it, then save to book again."
+      />
+    );
+  }
+  return (
+    <Notice
+      tone="info"
+      title={latestAddress ? undefined : 'This address was deleted, so saving adds it again'}
+      message="Correct the address, and add a pin or a landmark. Then you can book again."
+    />
+  );
+}
+
 function AddressForm({ navigation, params, title, addresses }) {
   const { address, isForNewBooking, rebookItems } = params;
   const initialAddress = addresses.find(({ id }) => id === address?.id) ?? address;
-  const addressForm = useAddressForm({ initialAddress, addresses, onSaved: finishSave });
+  const addressForm = useAddressForm({
+    initialAddress,
+    failedAddress: rebookItems && address,
+    addresses,
+    onSaved: finishSave,
+  });
   const { form, write, baseAddress, latestAddress, hasConflict, prompt, saveAddress } = addressForm;
   const formPin = useFormPin(form);
   const { allowLeave, discardSheet } = useLeaveGuard({ hasUnsavedInput: form.formState.isDirty });
@@ -39,13 +62,14 @@ function AddressForm({ navigation, params, title, addresses }) {
     navigation.goBack();
   }
 
-  function finishSave({ id: addressId }) {
+  function finishSave(savedAddress) {
+    const addressId = savedAddress.id;
     allowLeave();
     if (isForNewBooking) return navigation.popTo('NewBooking', { addressId }, { merge: true });
     showToast({ title: 'Address saved' });
     return rebookItems
       ? navigation.replace('NewBooking', { addressId, items: rebookItems })
-      : navigation.goBack();
+      : navigation.popTo('Tabs', { screen: 'Addresses', params: { savedAddress } });
   }
 
   return (
@@ -66,19 +90,15 @@ function AddressForm({ navigation, params, title, addresses }) {
       }
     >
       <ScrollBody>
-        {rebookItems && (
-          <Notice
-            tone="info"
-            message="Correct the address, and add a pin or a landmark. Then you can book again."
-          />
-        )}
+        {rebookItems && <RebookingNotice failedAddress={address} latestAddress={latestAddress} />}
         {baseAddress && <ActiveBookingsNotice addressId={baseAddress.id} />}
         <AddressFields form={form} />
         <PinSection {...formPin} />
         <DriverFields form={form} />
         <DefaultSwitch form={form} addresses={addresses} latestAddress={latestAddress} />
       </ScrollBody>
-      {prompt && (
+      {/* iOS presents only one modal at a time. */}
+      {prompt && !discardSheet && (
         <AddressFormPrompt
           addressForm={addressForm}
           formPin={formPin}
