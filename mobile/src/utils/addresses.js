@@ -16,3 +16,22 @@ export function getLabelIcon(label) {
 export function getPin({ lat, lng }) {
   return lat === null ? null : { lat, lng };
 }
+
+// Phone keyboards type a curly apostrophe, and compose some Indic vowel signs in two ways.
+function normalizeSearchText(text) {
+  return text
+    .normalize()
+    .toLowerCase()
+    .replace(/['’.,]/g, '');
+}
+
+/** Returns the `addresses` whose label, text, landmark or contact name contains every word of `searchText`. */
+export function filterAddresses(addresses, searchText) {
+  if (!searchText) return addresses;
+  const words = normalizeSearchText(searchText).split(/\s+/);
+  return addresses.filter((address) => {
+    const { label, landmark, contactName } = address;
+    const text = normalizeSearchText([label, formatAddress(address), landmark, contactName].join(' '));
+    return words.every((word) => text.includes(word));
+  });
+}

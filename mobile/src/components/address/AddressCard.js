@@ -7,9 +7,10 @@ import { Card } from '../base/Card';
 import { IconButton } from '../base/IconButton';
 import { SavedAddressDetails } from './SavedAddressDetails';
 
-export function AddressCard({ address, isBecomingDefault, onEdit, onSetDefault, onDelete }) {
+/** `pendingDefaultId` is the address that a running request makes the default, or `null`. */
+export function AddressCard({ address, pendingDefaultId, onEdit, onSetDefault, onDelete }) {
   const isOnline = useIsOnline();
-  const { label, isDefault } = address;
+  const { id, label, isDefault } = address;
   return (
     <Card role="group" aria-label={label} isHighlighted={isDefault}>
       <SavedAddressDetails address={address} />
@@ -21,7 +22,8 @@ export function AddressCard({ address, isBecomingDefault, onEdit, onSetDefault, 
               needsConnection
               label="Set as default"
               aria-label={`Set as default: ${label}`}
-              isBusy={isBecomingDefault}
+              isBusy={pendingDefaultId === id}
+              disabled={pendingDefaultId !== null && pendingDefaultId !== id}
               onPress={onSetDefault}
             />
           )}

@@ -1,80 +1,133 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { AddAddressButton } from '../../components/address/AddAddressButton';
 import { AddressCard } from '../../components/address/AddressCard';
 import { DeleteAddressSheet } from '../../components/address/DeleteAddressSheet';
 import { UndoDeleteBar } from '../../components/address/UndoDeleteBar';
+import { CompactButton } from '../../components/base/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { QueryList } from '../../components/layout/QueryList';
 import { Screen } from '../../components/layout/Screen';
-import { useAddressList, useDeleteAddress, useSetDefaultAddress } from '../../services/addresses';
+import { Toolbar } from '../../components/layout/Toolbar';
+import { useAddressSearch } from '../../hooks/useAddressSearch';
+import { useAddressList, useSetDefaultAddress } from '../../services/addresses';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { showToast } from '../../utils/toast';
 
-export function AddressListScreen({ navigation }) {
-  const addressesQuery = useAddressList();
-  const defaultWrite = useSetDefaultAddress();
-  const deletion = useDeleteAddress();
-  const [addressIdToDelete, setAddressIdToDelete] = useState(null);
-  const [lastDeletedAddress, setLastDeletedAddress] = useState(null);
-  useEffect(() => navigation.addListener('blur', () => setLastDeletedAddress(null)), [navigation]);
+// Leaves room for a toast above the card that the list scrolls to.
+const SCROLL_VIEW_OFFSET = -72;
 
-  const findAddress = (addressId) => addressesQuery.data?.find(({ id }) => id === addressId);
-  const addressToDelete = findAddress(addressIdToDelete);
+/** Returns `revealAddress(saved)`, which scrolls to the result of a write once `rows` reflects that write. */
+function useAddressReveal(list, rows) {
+  const [target, setTarget] = useState(null);
+  const index = rows.findIndex(({ id, isDefault }) => id === target?.id && isDefault === target.isDefault);
+  useEffect(() => {
+    if (index === -1) return;
+    list.current.scrollToIndex({ index, viewOffset: SCROLL_VIEW_OFFSET });
+    setTarget(null);
+  }, [list, index]);
+  return setTarget;
+}
+
+/** The parameter `savedAddress` is the address that the form has just saved. */
+export function AddressListScreen({ navigation, route }) {
+  const addressesQuery = useAddressList();
+  const addresses = addressesQuery.data;
+  const defaultWrite = useSetDefaultAddress();
+  const { matches, searchText, searchField, clearSearch } = useAddressSearch(addresses);
+  const list = useRef(null);
+  const revealAddress = useAddressReveal(list, matches);
+
+  function showAddress(address) {
+    clearSearch();
+    revealAddress(address);
+  }
+
+  const savedAddress = route.params?.savedAddress;
+  const showSavedAddress = useEffectEvent(showAddress);
+  useEffect(() => {
+    if (savedAddress) showSavedAddress(savedAddress);
+  }, [savedAddress]);
+
+  const [addressIdToDelete, setAddressIdToDelete] = useState(null);
+  const [deletedAddress, setDeletedAddress] = useState(null);
+  useEffect(() => navigation.addListener('blur', () => setDeletedAddress(null)), [navigation]);
+  const addressToDelete = addresses?.find(({ id }) => id === addressIdToDelete);
   // The sheet closes, and Undo appears, when the address leaves the list, even if the reply was lost.
   if (addressIdToDelete && !addressToDelete) setAddressIdToDelete(null);
-  const canUndo = lastDeletedAddress && !findAddress(lastDeletedAddress.id);
 
-  function setDefaultAddress({ id, label }) {
-    defaultWrite.submit(id, {
-      onSuccess: () => showToast({ title: `${label} is now your default` }),
+  function setDefaultAddress(addressId) {
+    defaultWrite.submit(addressId, {
+      onSuccess(address) {
+        // No toast: it would cover the card at the top of the list.
+        AccessibilityInfo.announceForAccessibility(`${address.label} is now your default`);
+        showAddress(address);
+      },
       onError: (error) =>
-        showToast({ tone: 'danger', title: 'Default not changed', message: getErrorMessage(error) }),
+        showToast({
+          tone: 'danger',
+          title: 'Couldn’t confirm your new default',
+          message: getErrorMessage(error),
+        }),
     });
   }
 
-  function openDeleteSheet(addressId) {
-    deletion.reset();
-    setAddressIdToDelete(addressId);
+  function finishUndo(address) {
+    setDeletedAddress(null);
+    showAddress(address);
   }
 
-  function deleteAddress(newDefaultId) {
-    setLastDeletedAddress(addressToDelete);
-    deletion.submit({ addressId: addressToDelete.id, newDefaultId });
-  }
+  const emptyState = addresses?.length ? (
+    <EmptyState icon="search-outline" message="No address matches your search.">
+      <CompactButton label="Clear search" onPress={clearSearch} />
+    </EmptyState>
+  ) : (
+    <EmptyState icon="location-outline" message="Add an address to book." />
+  );
 
   return (
     <Screen
       title="Addresses"
       footer={
-        addressesQuery.data && (
+        addresses && (
           <>
-            {canUndo && (
-              <UndoDeleteBar address={lastDeletedAddress} onRestored={() => setLastDeletedAddress(null)} />
+            {deletedAddress && (
+              <UndoDeleteBar
+                key={`${deletedAddress.id} ${deletedAddress.updatedAt}`}
+                address={deletedAddress}
+                addresses={addresses}
+                onRestored={finishUndo}
+              />
             )}
-            <AddAddressButton addressCount={addressesQuery.data.length} />
+            <AddAddressButton addressCount={addresses.length} />
           </>
         )
       }
     >
+      {searchField && <Toolbar>{searchField}</Toolbar>}
+      {/* The key returns the list to its top for each search. */}
       <QueryList
+        key={searchText}
+        ref={list}
         query={addressesQuery}
-        emptyState={<EmptyState icon="location-outline" message="Add an address to book." />}
+        rows={matches}
+        emptyState={emptyState}
+        keyboardShouldPersistTaps="handled"
         renderItem={({ item: address }) => (
           <AddressCard
             address={address}
-            isBecomingDefault={defaultWrite.isPending && defaultWrite.variables === address.id}
+            pendingDefaultId={defaultWrite.isPending ? defaultWrite.variables : null}
             onEdit={() => navigation.navigate('AddressForm', { address })}
-            onSetDefault={() => setDefaultAddress(address)}
-            onDelete={() => openDeleteSheet(address.id)}
+            onSetDefault={() => setDefaultAddress(address.id)}
+            onDelete={() => setAddressIdToDelete(address.id)}
           />
         )}
       />
       {addressToDelete && (
         <DeleteAddressSheet
           address={addressToDelete}
-          addresses={addressesQuery.data}
-          write={deletion}
-          onConfirm={deleteAddress}
+          addresses={addresses}
+          onSubmit={() => setDeletedAddress(addressToDelete)}
           onClose={() => setAddressIdToDelete(null)}
         />
       )}
