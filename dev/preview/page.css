@@ -13,3 +13,8 @@ body {
 * {
   scrollbar-width: none;
 }
+
+/* A phone detaches the screens of inactive tabs. In a browser their controls would stay in the tab order. */
+[aria-hidden='true']:has(h1) {
+  visibility: hidden;
+}

@@ -5,6 +5,10 @@ import { createNotFoundError } from '../http/ApiError.js';
 
 const MARK_READ_SQL = 'UPDATE notifications SET read = true WHERE id = $1 AND user_id = $2 RETURNING id';
 
+const MARK_OLDER_READ_SQL = `
+  UPDATE notifications SET read = true
+  WHERE user_id = $2 AND NOT read AND serial_number < (SELECT serial_number FROM notifications WHERE id = $1)`;
+
 const LOCK_SIGN_IN_SQL = 'SELECT FROM sign_ins WHERE id = $1 AND revocation_code IS NULL FOR KEY SHARE';
 
 const UPSERT_DEVICE_TOKEN_SQL = `
@@ -20,9 +24,10 @@ export const listNotifications = createPageQuery({
   extraColumns: ['(SELECT count(*) FROM notifications WHERE user_id = $1 AND NOT read) AS "unreadCount"'],
 });
 
-export async function setNotificationRead(transaction, userId, notificationId) {
+export async function setNotificationRead(transaction, userId, notificationId, includesOlder) {
   const row = await transaction.queryRow(MARK_READ_SQL, [notificationId, userId]);
   if (!row) throw createNotFoundError('notification', notificationId);
+  if (includesOlder) await transaction.queryRows(MARK_OLDER_READ_SQL, [notificationId, userId]);
 }
 
 /** Replaces the sign-in's device token, and takes `token` from any other sign-in that held it. */

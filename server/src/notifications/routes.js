@@ -3,7 +3,6 @@ import { z } from 'zod';
 import {
   createPageSchema,
   createQuerySchema,
-  emptyBodySchema,
   idParamsSchema,
   instantSchema,
   noContentSchema,
@@ -34,13 +33,13 @@ export function registerNotificationRoutes(app) {
 
   app.post('/notifications/:id/read', {
     schema: {
-      summary: 'Mark a notification as read',
+      summary: 'Mark a notification as read, with all older ones if `includesOlder`',
       params: idParamsSchema,
-      body: emptyBodySchema,
+      body: z.strictObject({ includesOlder: z.boolean().optional() }).nullish(),
       response: { 204: noContentSchema },
     },
-    async handler({ transaction, user, params }, reply) {
-      await setNotificationRead(transaction, user.id, params.id);
+    async handler({ transaction, user, params, body }, reply) {
+      await setNotificationRead(transaction, user.id, params.id, body?.includesOlder);
       reply.code(204);
     },
   });

@@ -31,6 +31,18 @@ it('marks one notification as read, twice without error', async () => {
   });
 });
 
+it('with includesOlder, marks the older notifications of the caller only', async () => {
+  const [otherCustomer, customer] = [await createCustomer(), await createCustomer()];
+  await createBooking({ customer: otherCustomer, status: 'confirmed' });
+  await createBooking({ customer, driver: await createDriver(), status: 'out_for_delivery' });
+  const listReadFlags = async ({ api }) =>
+    (await api.get('/notifications')).body.items.map(({ read }) => read);
+  const { items } = (await customer.api.get('/notifications')).body;
+  await customer.api.post(`/notifications/${items[1].id}/read`, { includesOlder: true });
+  assert.deepEqual(await listReadFlags(customer), [false, true, true]);
+  assert.deepEqual(await listReadFlags(otherCustomer), [false]);
+});
+
 it('lists notifications when push is turned off', async () => {
   const customer = await createCustomer({ push_enabled: false });
   const booking = await createBooking({ customer, status: 'confirmed' });
