@@ -1,12 +1,21 @@
 import { screen } from '@testing-library/react-native';
-import { AccessibilityInfo, BackHandler, KeyboardAvoidingView, NativeModules, Platform } from 'react-native';
+import {
+  AccessibilityInfo,
+  BackHandler,
+  KeyboardAvoidingView,
+  NativeModules,
+  Platform,
+  RefreshControl,
+  ScrollView,
+  View,
+} from 'react-native';
+import { ScrollBody } from '../src/components/layout/ScrollBody';
 import {
   advanceTime,
   emitDeviceEvent,
   emitViewEvent,
   expectHeading,
   fillField,
-  listHostElements,
   openAddressForm,
   pressButton,
   relaunchApp,
@@ -81,7 +90,7 @@ describe('on Home', () => {
   });
 
   test('pulling a scroll view or a list refetches it, and the indicator then stops', async () => {
-    const getControlProps = () => listHostElements(/^RCTScrollView$/).at(-1).props.refreshControl.props;
+    const getControlProps = () => screen.UNSAFE_getAllByType(RefreshControl).at(-1).props;
     for (const [tabLabel, route] of [
       ['Home', 'GET /bookings'],
       ['Addresses', 'GET /addresses'],
@@ -105,6 +114,22 @@ describe('on a form', () => {
     await emitDeviceEvent(eventName, { endCoordinates: { screenY: 500, height: 300 } });
     expect(frame).toHaveStyle({ paddingBottom: 300 });
   });
+
+  test.each([
+    ['fits', 100, 516],
+    ['is taller than', 300, 716],
+  ])(
+    'a focused field that %s the shrunken viewport scrolls to its end',
+    async (description, height, expectedOffset) => {
+      await emitViewEvent(screen.getByLabelText('Area'), 'onFocus');
+      const body = screen.UNSAFE_getAllByType(ScrollBody).at(-1).findByType(ScrollView);
+      View.prototype.measureLayout.mockImplementationOnce((ancestor, onSuccess) =>
+        onSuccess(16, 600, 358, height),
+      );
+      await emitViewEvent(body, 'onLayout', { layout: { height: 200 } });
+      expect(ScrollView.prototype.scrollTo.mock.calls).toEqual([[{ y: expectedOffset }]]);
+    },
+  );
 
   test('the focused field’s error is announced', async () => {
     await emitViewEvent(screen.getByLabelText('Area'), 'onFocus');

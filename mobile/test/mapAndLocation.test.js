@@ -13,11 +13,12 @@ import {
 import { LOCATION_FIX } from './support/nativeModules';
 
 const DOOR_REGION = { latitude: 22.6, longitude: 88.4, latitudeDelta: 0.003, longitudeDelta: 0.003 };
+const CITY_REGION = { latitude: 22.57, longitude: 88.36, latitudeDelta: 0.12, longitudeDelta: 0.12 };
 
 const getPickerMap = () => screen.getByTestId('pin-picker-map');
 const getConfirmButton = () => screen.getByRole('button', { name: 'Confirm pin' });
 const emitRegionEvent = (handlerName, isGesture) =>
-  emitViewEvent(getPickerMap(), handlerName, { region: DOOR_REGION, isGesture });
+  emitViewEvent(getPickerMap(), handlerName, { region: isGesture ? DOOR_REGION : CITY_REGION, isGesture });
 
 async function moveMap({ isGesture }) {
   await emitRegionEvent('onRegionChangeStart', isGesture);
@@ -58,7 +59,7 @@ describe('the map picker', () => {
     expect(screen.getByText('Pinned at 22.60000, 88.40000')).toBeOnTheScreen();
     expect(listHostElements(/^RNMaps/)[0].props).toMatchObject({
       liteMode: true,
-      initialRegion: DOOR_REGION,
+      initialCamera: { center: { latitude: 22.6, longitude: 88.4 }, zoom: 17, heading: 0, pitch: 0 },
     });
   });
 

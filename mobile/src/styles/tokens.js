@@ -37,8 +37,11 @@ export const radii = { input: 14, tile: 16, card: 22, sheet: 28, pill: 30 };
 
 export const MIN_TOUCH_SIZE = 44;
 export const TITLE_BAR_HEIGHT = 60;
-/** Caps system font scaling for text that is already large or sits in a fixed-width control. */
-export const LARGE_TEXT_MAX_SCALE = 1.3;
+
+/** Body text follows the system font up to 200%. Larger text grows less, so that titles stay the largest. */
+export function getMaxFontScale(fontSize) {
+  return Math.min(Math.max(32 / fontSize, 1.3), 2);
+}
 
 // Android selects a bundled font's weight by family name, so no style sets fontWeight.
 export const typography = {

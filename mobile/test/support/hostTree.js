@@ -35,7 +35,9 @@ export function listTreeViolations(node, ancestors = []) {
 
   const isControl = CONTROL_ROLES.includes(props.role) || CONTROL_TYPES.includes(type);
   if (isControl && ancestors.some((ancestor) => ancestor.props.accessible)) {
-    violations.push(`VoiceOver cannot reach ${type} "${props['aria-label']}" inside an accessible ancestor.`);
+    violations.push(
+      `VoiceOver cannot reach ${type} "${props.accessibilityLabel}" inside an accessible ancestor.`,
+    );
   }
   return [...violations, ...listTreeViolations(children, [...ancestors, node])];
 }

@@ -97,6 +97,9 @@ class FakeWebSocket {
 
 export function resetNetwork() {
   Object.assign(network, { routes: {}, requests: [], sockets: [], unexpectedRequests: [] });
+}
+
+export function installNetwork() {
   Object.assign(globalThis, {
     XMLHttpRequest: FakeXMLHttpRequest,
     WebSocket: FakeWebSocket,

@@ -1,6 +1,6 @@
 import { format } from 'node:util';
 import { resetNativeModules } from './nativeModules';
-import { API_URL, network, resetNetwork } from './network';
+import { API_URL, installNetwork, network, resetNetwork } from './network';
 import { NOW } from './records';
 
 Object.assign(process.env, {
@@ -8,6 +8,8 @@ Object.assign(process.env, {
   GOOGLE_MAPS_ANDROID_KEY: 'android-key',
   GOOGLE_MAPS_IOS_KEY: 'ios-key',
 });
+
+installNetwork();
 
 // Node has these and Hermes does not, so a use of one must fail here too.
 for (const name of [

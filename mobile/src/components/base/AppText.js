@@ -1,11 +1,11 @@
 import { Text } from 'react-native';
-import { colors, LARGE_TEXT_MAX_SCALE, typography } from '../../styles/tokens';
+import { colors, getMaxFontScale, typography } from '../../styles/tokens';
 
 export function AppText({ variant = 'body', color = colors.text, style, ...textProps }) {
   const variantStyle = typography[variant];
   return (
     <Text
-      maxFontSizeMultiplier={variantStyle.fontSize >= typography.title.fontSize ? LARGE_TEXT_MAX_SCALE : 2}
+      maxFontSizeMultiplier={getMaxFontScale(variantStyle.fontSize)}
       style={[variantStyle, { color }, style]}
       {...textProps}
     />

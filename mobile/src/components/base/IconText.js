@@ -7,7 +7,7 @@ import { Icon } from './Icon';
 export function IconText({ icon, color = colors.secondary, children }) {
   return (
     <View style={styles.row}>
-      <Icon name={icon} size={17} color={color} />
+      <Icon allowFontScaling name={icon} size={17} color={color} />
       <AppText color={color} style={layout.shrink}>
         {children}
       </AppText>

@@ -1,10 +1,14 @@
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { layout } from '../../styles/layout';
 import { AppText, SecondaryText } from '../base/AppText';
 import { IconButton } from '../base/IconButton';
 
+// With less room than this, the buttons move under the label instead of breaking its words.
+const MIN_LABEL_WIDTH = 84;
+
 /** A labelled count from 0 to `max`. */
 export function Stepper({ graphic, label, hint, value, max, onChange }) {
+  const { fontScale } = useWindowDimensions();
   function changeValue(nextValue) {
     AccessibilityInfo.announceForAccessibility(`${label}: ${nextValue}`);
     onChange(nextValue);
@@ -12,7 +16,7 @@ export function Stepper({ graphic, label, hint, value, max, onChange }) {
   return (
     <View role="group" aria-label={label} style={layout.spreadRow}>
       {graphic}
-      <View style={styles.label}>
+      <View style={[layout.grow, layout.shrink, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}>
         <AppText variant="strong">{label}</AppText>
         {hint && <SecondaryText>{hint}</SecondaryText>}
       </View>
@@ -38,7 +42,6 @@ export function Stepper({ graphic, label, hint, value, max, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  label: { flexGrow: 1, flexShrink: 1, flexBasis: 84 },
-  controls: { flexDirection: 'row', alignItems: 'center' },
+  controls: { flexDirection: 'row', alignItems: 'center', marginLeft: 'auto' },
   value: { minWidth: 32, textAlign: 'center' },
 });

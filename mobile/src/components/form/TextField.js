@@ -2,7 +2,7 @@ import { countCodePoints } from '@fullflame/domain';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { Platform, StyleSheet, TextInput, View } from 'react-native';
-import { colors, radii, spacing, typography } from '../../styles/tokens';
+import { colors, getMaxFontScale, radii, spacing, typography } from '../../styles/tokens';
 import { AppText } from '../base/AppText';
 import { FieldFrame } from './FieldFrame';
 
@@ -67,7 +67,7 @@ export function TextField({
           keyboardAppearance="dark"
           placeholderTextColor={colors.hint}
           {...SELECTION_COLORS}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={getMaxFontScale(typography.input.fontSize)}
           style={[styles.input, inputProps.multiline && styles.multiline]}
           {...nextFieldProps}
           {...inputProps}

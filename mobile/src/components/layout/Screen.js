@@ -3,8 +3,9 @@ import { useContext } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../../styles/layout';
-import { colors, spacing } from '../../styles/tokens';
+import { colors } from '../../styles/tokens';
 import { OfflineBanner } from '../feedback/OfflineBanner';
+import { ActionBar } from './ActionBar';
 import { TitleBar } from './TitleBar';
 
 /** The frame of every screen. `footer` holds the main actions and stays above the keyboard. */
@@ -19,7 +20,7 @@ export function Screen({ title, footer, children }) {
         {title && <TitleBar title={title} isTab={isTab} />}
         <OfflineBanner />
         <View style={layout.fill}>{children}</View>
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && <ActionBar style={layout.shrink}>{footer}</ActionBar>}
       </View>
     </KeyboardAvoidingView>
   );
@@ -27,5 +28,4 @@ export function Screen({ title, footer, children }) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

@@ -19,7 +19,8 @@ export function ScrollBody({ queries = [], children }) {
     if (viewport.current.height === 0) return;
     view?.measureLayout(contentView.current, (left, top, width, height) => {
       const minOffset = top + height + spacing.lg - viewport.current.height;
-      const offset = Math.min(Math.max(viewport.current.offset, minOffset), top - spacing.lg);
+      // A view that is taller than the viewport shows its end, where a field has its input and error.
+      const offset = Math.max(Math.min(viewport.current.offset, top - spacing.lg), minOffset);
       if (offset !== viewport.current.offset) scrollView.current?.scrollTo({ y: offset });
     });
   }, []);

@@ -7,6 +7,7 @@ import { colors, radii, spacing } from '../../styles/tokens';
 import { AppText } from '../base/AppText';
 import { IconButton } from '../base/IconButton';
 import { OfflineBanner } from '../feedback/OfflineBanner';
+import { ActionBar } from './ActionBar';
 
 const ENTRY_OFFSET = 80;
 
@@ -46,7 +47,7 @@ export function Sheet({ title, footer, onClose, children }) {
           <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
-          {footer && <View style={styles.footer}>{footer}</View>}
+          {footer && <ActionBar>{footer}</ActionBar>}
         </Animated.View>
       </View>
     </Modal>
@@ -63,5 +64,4 @@ const styles = StyleSheet.create({
   },
   titleRow: { padding: spacing.lg, paddingBottom: spacing.sm },
   content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
-  footer: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.sm },
 });
