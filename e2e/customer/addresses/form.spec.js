@@ -135,7 +135,12 @@ test('the first address is the default, and later ones only with Make default', 
   await defaultSwitch.check();
   await saveAndReturn(app);
   await expectCardOrder(app, ['Shop', 'Home']);
-  await expect(getAddressCard(app, 'Shop')).toContainText('Default');
+  await expect(getAddressCard(app, 'Shop')).toContainText(/Saved.*Default/);
+
+  await app.selectTab('Profile');
+  await expect(app.getByRole('heading', 'Profile')).toBeVisible();
+  await app.selectTab('Addresses');
+  await expect(getAddressCard(app, 'Shop')).not.toContainText('Saved');
 });
 
 test('Retry after a failed save and a lost reply keeps the text and makes one address', async ({

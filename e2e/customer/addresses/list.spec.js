@@ -104,6 +104,7 @@ test('a long list scrolls to the card that changed, can be searched, and refuses
   await customer.deleteAddress(competingAddress);
   await saveAndReturn(app);
   await expect(getAddressCard(app, 'Home')).toBeInViewport({ ratio: 0.9 });
+  await expect(getAddressCard(app, 'Home')).toContainText('Saved');
 
   await app.pressButton('Set as default: Home');
   await expect(getAddressCard(app, 'Home').getByText('Default', { exact: true })).toBeInViewport();

@@ -10,7 +10,7 @@ async function captureOpenedUrl(app, buttonName) {
   return app.page.evaluate(() => window.openedUrl);
 }
 
-test('both roles see the address as booked after it is edited and deleted', async ({
+test('both roles see the address as booked, on a read-only map, after it is edited and deleted', async ({
   stack,
   customer,
   openApp,
@@ -39,7 +39,8 @@ test('both roles see the address as booked after it is edited and deleted', asyn
     await openBooking(app, booking);
     for (const text of [ADDRESS_TEXT, 'Third floor', /Mira Sen/])
       await expect(app.getText(text)).toBeVisible();
-    await expect(getPinMap(app)).toHaveAccessibleName(/22.51000, 88.35000/);
+    await getPinMap(app).dragTo(getPinMap(app), { targetPosition: { x: 20, y: 20 } });
+    await expect(getPinMap(app).locator('[data-center]')).toHaveAttribute('data-center', '22.51000,88.35000');
     await expect(app.getText(/Park Street|Back door|Bikash/)).toHaveCount(0);
     if (user === customer) await customer.deleteAddress(address);
     else await expect(app.getButton('Call Mira Sen')).toBeVisible();

@@ -5,15 +5,19 @@ import { colors } from '../../styles/tokens';
 import { CompactButton } from '../base/Button';
 import { Card } from '../base/Card';
 import { IconButton } from '../base/IconButton';
+import { Tag } from '../base/Tag';
 import { SavedAddressDetails } from './SavedAddressDetails';
 
 /** `pendingDefaultId` is the address that a running request makes the default, or `null`. */
-export function AddressCard({ address, pendingDefaultId, onEdit, onSetDefault, onDelete }) {
+export function AddressCard({ address, isJustSaved, pendingDefaultId, onEdit, onSetDefault, onDelete }) {
   const isOnline = useIsOnline();
   const { id, label, isDefault } = address;
   return (
     <Card role="group" aria-label={label} isHighlighted={isDefault}>
-      <SavedAddressDetails address={address} />
+      <SavedAddressDetails
+        address={address}
+        extraTag={isJustSaved && <Tag label="Saved" icon="checkmark" tone="success" />}
+      />
       <View style={layout.tightRow}>
         <View style={[layout.fill, layout.wrapRow]}>
           <CompactButton needsConnection label="Edit" aria-label={`Edit ${label}`} onPress={onEdit} />

@@ -5,9 +5,15 @@ import { AddressSummary, DefaultTag } from './AddressSummary';
 import { DoorContactLine } from './DoorContactLine';
 
 /** Everything that is saved for one of the customer's addresses. */
-export function SavedAddressDetails({ address }) {
+export function SavedAddressDetails({ address, extraTag }) {
+  const tags = (
+    <>
+      {extraTag}
+      {address.isDefault && <DefaultTag />}
+    </>
+  );
   return (
-    <AddressSummary address={address} tag={address.isDefault && <DefaultTag />}>
+    <AddressSummary address={address} tag={tags}>
       <DoorContactLine address={address} />
       {getPin(address) ? (
         <IconText icon="location" color={colors.success}>

@@ -66,10 +66,9 @@ function AddressForm({ navigation, params, title, addresses }) {
     const addressId = savedAddress.id;
     allowLeave();
     if (isForNewBooking) return navigation.popTo('NewBooking', { addressId }, { merge: true });
+    if (!rebookItems) return navigation.popTo('Tabs', { screen: 'Addresses', params: { savedAddress } });
     showToast({ title: 'Address saved' });
-    return rebookItems
-      ? navigation.replace('NewBooking', { addressId, items: rebookItems })
-      : navigation.popTo('Tabs', { screen: 'Addresses', params: { savedAddress } });
+    return navigation.replace('NewBooking', { addressId, items: rebookItems });
   }
 
   return (

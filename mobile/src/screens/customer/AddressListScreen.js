@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { AddAddressButton } from '../../components/address/AddAddressButton';
 import { AddressCard } from '../../components/address/AddressCard';
@@ -9,25 +9,11 @@ import { EmptyState } from '../../components/feedback/EmptyState';
 import { QueryList } from '../../components/layout/QueryList';
 import { Screen } from '../../components/layout/Screen';
 import { Toolbar } from '../../components/layout/Toolbar';
+import { useAddressReveal } from '../../hooks/useAddressReveal';
 import { useAddressSearch } from '../../hooks/useAddressSearch';
 import { useAddressList, useSetDefaultAddress } from '../../services/addresses';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { showToast } from '../../utils/toast';
-
-// Leaves room for a toast above the card that the list scrolls to.
-const SCROLL_VIEW_OFFSET = -72;
-
-/** Returns `revealAddress(saved)`, which scrolls to the result of a write once `rows` reflects that write. */
-function useAddressReveal(list, rows) {
-  const [target, setTarget] = useState(null);
-  const index = rows.findIndex(({ id, isDefault }) => id === target?.id && isDefault === target.isDefault);
-  useEffect(() => {
-    if (index === -1) return;
-    list.current.scrollToIndex({ index, viewOffset: SCROLL_VIEW_OFFSET });
-    setTarget(null);
-  }, [list, index]);
-  return setTarget;
-}
 
 /** The parameter `savedAddress` is the address that the form has just saved. */
 export function AddressListScreen({ navigation, route }) {
@@ -35,10 +21,11 @@ export function AddressListScreen({ navigation, route }) {
   const addresses = addressesQuery.data;
   const defaultWrite = useSetDefaultAddress();
   const { matches, searchText, searchField, clearSearch } = useAddressSearch(addresses);
-  const list = useRef(null);
-  const revealAddress = useAddressReveal(list, matches);
+  const { listRef, revealAddress } = useAddressReveal(matches);
 
-  function showAddress(address) {
+  // A toast would cover the card, so the card itself shows the result.
+  function showAddress(address, announcement) {
+    AccessibilityInfo.announceForAccessibility(announcement);
     clearSearch();
     revealAddress(address);
   }
@@ -46,23 +33,26 @@ export function AddressListScreen({ navigation, route }) {
   const savedAddress = route.params?.savedAddress;
   const showSavedAddress = useEffectEvent(showAddress);
   useEffect(() => {
-    if (savedAddress) showSavedAddress(savedAddress);
+    if (savedAddress) showSavedAddress(savedAddress, `${savedAddress.label} saved`);
   }, [savedAddress]);
 
   const [addressIdToDelete, setAddressIdToDelete] = useState(null);
   const [deletedAddress, setDeletedAddress] = useState(null);
-  useEffect(() => navigation.addListener('blur', () => setDeletedAddress(null)), [navigation]);
+  useEffect(
+    () =>
+      navigation.addListener('blur', () => {
+        setDeletedAddress(null);
+        navigation.setParams({ savedAddress: undefined });
+      }),
+    [navigation],
+  );
   const addressToDelete = addresses?.find(({ id }) => id === addressIdToDelete);
   // The sheet closes, and Undo appears, when the address leaves the list, even if the reply was lost.
   if (addressIdToDelete && !addressToDelete) setAddressIdToDelete(null);
 
   function setDefaultAddress(addressId) {
     defaultWrite.submit(addressId, {
-      onSuccess(address) {
-        // No toast: it would cover the card at the top of the list.
-        AccessibilityInfo.announceForAccessibility(`${address.label} is now your default`);
-        showAddress(address);
-      },
+      onSuccess: (address) => showAddress(address, `${address.label} is now your default`),
       onError: (error) =>
         showToast({
           tone: 'danger',
@@ -74,7 +64,7 @@ export function AddressListScreen({ navigation, route }) {
 
   function finishUndo(address) {
     setDeletedAddress(null);
-    showAddress(address);
+    showAddress(address, `${address.label} restored`);
   }
 
   const emptyState = addresses?.length ? (
@@ -108,7 +98,7 @@ export function AddressListScreen({ navigation, route }) {
       {/* The key returns the list to its top for each search. */}
       <QueryList
         key={searchText}
-        ref={list}
+        ref={listRef}
         query={addressesQuery}
         rows={matches}
         emptyState={emptyState}
@@ -116,6 +106,7 @@ export function AddressListScreen({ navigation, route }) {
         renderItem={({ item: address }) => (
           <AddressCard
             address={address}
+            isJustSaved={address.id === savedAddress?.id}
             pendingDefaultId={defaultWrite.isPending ? defaultWrite.variables : null}
             onEdit={() => navigation.navigate('AddressForm', { address })}
             onSetDefault={() => setDefaultAddress(address.id)}
