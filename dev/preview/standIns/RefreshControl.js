@@ -2,6 +2,8 @@ import { useRef } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 const PULL_DISTANCE = 80;
+// A pull would select text, and the next one would drag that selection instead of refreshing.
+const UNSELECTABLE = { userSelect: 'none' };
 
 /** Fires `onRefresh` when the mouse drags down a list that is at its top. On the web it wraps the scroll view. */
 export function RefreshControl({ refreshing, onRefresh, tintColor, style, children }) {
@@ -20,7 +22,7 @@ export function RefreshControl({ refreshing, onRefresh, tintColor, style, childr
   }
 
   return (
-    <View style={style} onPointerDown={startPull} onPointerMove={continuePull}>
+    <View style={[style, UNSELECTABLE]} onPointerDown={startPull} onPointerMove={continuePull}>
       {refreshing && <ActivityIndicator aria-label="Refreshing" color={tintColor} style={{ padding: 8 }} />}
       {children}
     </View>
