@@ -1,20 +1,29 @@
+import { useQueries } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
 import { useServices } from '../context/ServicesContext';
-import { findListedBooking } from '../services/bookingCache';
+import { buildBookingQuery } from '../services/bookings';
+import { getEntryStatus, isEntryObsolete } from '../utils/entryStatus';
 
-/** Whether the driver's cached stops show that the entry was saved, or that its attempt has another outcome. */
-function isEntrySettled(queryClient, { booking, outcome, values }) {
-  const stop = findListedBooking(queryClient, booking.id)?.data;
-  if (outcome) return stop?.events.length > booking.events.length;
-  return stop?.notes.slice(booking.notes.length).some((note) => note.text === values.text.trim());
-}
-
-/** The drafts of `useEntryForm` that were submitted but never confirmed by the server. */
+/**
+ * The drafts of `useEntryForm` that the driver must still retry or, if `isStale`, report to the office. Each is
+ * compared with its own booking, which may be in no loaded list. Obsolete drafts are erased.
+ */
 export function useUnsavedEntries() {
-  const { draftStore, queryClient } = useServices();
-  const drafts = useSyncExternalStore(draftStore.subscribe, draftStore.getState);
-  const submittedEntries = Object.values(drafts).filter((draft) => draft.isSubmitted);
-  const settledEntries = submittedEntries.filter((entry) => isEntrySettled(queryClient, entry));
-  useEffect(() => settledEntries.forEach((entry) => draftStore.removeDraft(entry.name)));
-  return submittedEntries.filter((entry) => !settledEntries.includes(entry));
+  const { apiClient, draftStore } = useServices();
+  const drafts = Object.values(useSyncExternalStore(draftStore.subscribe, draftStore.getState));
+  const bookingIds = [...new Set(drafts.map(({ booking }) => booking.id))];
+  const queries = useQueries({ queries: bookingIds.map((id) => buildBookingQuery(apiClient, id)) });
+  const entries = drafts.map((draft) => {
+    const latestBooking = queries[bookingIds.indexOf(draft.booking.id)].data;
+    return {
+      ...draft,
+      latestBooking,
+      isStale: getEntryStatus(draft, latestBooking) === 'stale',
+      isObsolete: isEntryObsolete(draft, latestBooking),
+    };
+  });
+  useEffect(() => {
+    for (const { name, isObsolete } of entries) if (isObsolete) draftStore.removeDraft(name);
+  });
+  return entries.filter(({ body, isStale, isObsolete }) => !isObsolete && (body || isStale));
 }

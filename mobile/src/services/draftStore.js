@@ -19,7 +19,9 @@ export function createDraftStore(storage) {
     subscribe,
     async restoreDrafts() {
       const entries = Object.entries(JSON.parse((await storage.getItem(STORAGE_KEY)) ?? '{}'));
-      setState(Object.fromEntries(entries.filter(([, draft]) => Date.now() - draft.savedAt < MAX_AGE_MS)));
+      // A submitted draft never expires: it may be the only record of collected cash.
+      const isRetained = ([, { body, savedAt }]) => body || Date.now() - savedAt < MAX_AGE_MS;
+      setState(Object.fromEntries(entries.filter(isRetained)));
     },
     /** Merges `fields` into the draft. */
     saveDraft: (name, fields) =>

@@ -5,13 +5,15 @@ import { PAYMENT_MODE_LABELS } from '../../config/labels';
 import { useSupplier } from '../../context/SupplierContext';
 import { calculateAmountDue } from '../../utils/completionForm';
 import { formatProductName } from '../../utils/products';
+import { CompactButton } from '../base/Button';
 import { Card, Divider } from '../base/Card';
 import { ValueRow } from '../base/ValueRow';
+import { FieldFrame } from '../form/FieldFrame';
 import { RadioField } from '../form/RadioField';
 import { Stepper } from '../form/Stepper';
 import { TextField } from '../form/TextField';
 
-export function CompletionFields({ form, booking }) {
+export function CompletionFields({ form, booking, onReportFailure }) {
   const { formatMoney, fractionDigits } = useSupplier();
   const { quantities, emptiesCollected, paymentMode, isAmountEdited } = useWatch({ control: form.control });
   const amountDue = calculateAmountDue(booking, quantities);
@@ -42,6 +44,9 @@ export function CompletionFields({ form, booking }) {
         ))}
         <Divider />
         <ValueRow isTotal label="Amount due" value={formatMoney(amountDue)} />
+        {!paymentMode && quantities.every((qty) => qty === 0) && (
+          <CompactButton label="Could not deliver" variant="danger" onPress={onReportFailure} />
+        )}
       </Card>
       <Card>
         <Stepper
@@ -53,15 +58,18 @@ export function CompletionFields({ form, booking }) {
       </Card>
       <RadioField form={form} name="paymentMode" label="Payment" labelsByValue={PAYMENT_MODE_LABELS} />
       {isCash && (
-        <TextField
-          form={form}
-          name="collectedAmount"
-          label="Cash collected"
-          inputMode="decimal"
-          returnKeyType="done"
-          selectTextOnFocus
-          onChangeText={editAmount}
-        />
+        // Choosing Cash scrolls the amount into view; a restored draft opens at its top.
+        <FieldFrame isRevealed={form.formState.defaultValues.paymentMode !== 'cash'}>
+          <TextField
+            form={form}
+            name="collectedAmount"
+            label="Cash collected"
+            inputMode="decimal"
+            returnKeyType="done"
+            selectTextOnFocus
+            onChangeText={editAmount}
+          />
+        </FieldFrame>
       )}
       <TextField
         form={form}

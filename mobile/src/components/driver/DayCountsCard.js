@@ -15,9 +15,10 @@ const COUNTS = [
   { label: 'Failed', field: 'failedCount', tone: 'danger', dayStatus: 'failed' },
 ];
 
+/** `updatedAt` is a reading of the phone's clock, which may be wrong. */
 export function DayCountsCard({ summary, updatedAt }) {
   const navigation = useNavigation();
-  const { today, formatRelativeDate, formatInstant } = useSupplier();
+  const { today, clockOffsetMs, formatRelativeDate, formatInstant } = useSupplier();
   return (
     <Card title={formatRelativeDate(summary.date)}>
       <View style={styles.counts}>
@@ -42,7 +43,7 @@ export function DayCountsCard({ summary, updatedAt }) {
         <ProgressRing summary={summary} />
         <View style={layout.fill}>
           <AppText variant="strong">{describeDayProgress(summary)}</AppText>
-          <SecondaryText>Updated {formatInstant(updatedAt)}</SecondaryText>
+          <SecondaryText>Updated {formatInstant(updatedAt + clockOffsetMs)}</SecondaryText>
         </View>
       </View>
     </Card>

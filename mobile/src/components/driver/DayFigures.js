@@ -1,9 +1,12 @@
 import { sumQuantities } from '@fullflame/domain';
 import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
 import { useSupplier } from '../../context/SupplierContext';
 import { useEarlierSummary } from '../../services/deliveries';
 import { useIsOnline } from '../../services/deviceState';
+import { layout } from '../../styles/layout';
 import { formatProductName } from '../../utils/products';
+import { AppText } from '../base/AppText';
 import { CompactButton } from '../base/Button';
 import { Card, Divider } from '../base/Card';
 import { ValueRow } from '../base/ValueRow';
@@ -17,7 +20,18 @@ function RemainingItemsCard({ items }) {
   return (
     <Card title="Still to deliver">
       {items.map((item) => (
-        <ValueRow key={item.productId} label={formatProductName(item)} value={item.qty} />
+        <View
+          key={item.productId}
+          accessible
+          role="group"
+          aria-label={`${formatProductName(item)}: ${item.qty}`}
+          style={layout.row}
+        >
+          <View style={layout.fill}>
+            <AppText variant="strong">{formatProductName(item)}</AppText>
+          </View>
+          <AppText variant="heading">{item.qty}</AppText>
+        </View>
       ))}
       <Divider />
       <ValueRow isTotal label="Cylinders in all" value={sumQuantities(items)} />
@@ -25,20 +39,22 @@ function RemainingItemsCard({ items }) {
   );
 }
 
-/** The figures of `date`. When they cannot be loaded, it shows the last ones that it has, under their own date. */
+/** The figures of `date`. When today's cannot be loaded, it shows the last ones that it has, under their own date. */
 export function DayFigures({ date, query, notices }) {
   const navigation = useNavigation();
-  const { formatDate } = useSupplier();
+  const { today } = useSupplier();
   const isOnline = useIsOnline();
   const earlierSummary = useEarlierSummary(date);
   const isUnavailable = !query.data && (!isOnline || query.errorUpdateCount > 0);
-  const { data: summary, dataUpdatedAt } = (isUnavailable && earlierSummary) || query;
+  // The zeros of an earlier day with no stops could be taken for today's.
+  const isFallback = isUnavailable && date === today && earlierSummary?.data.assignedCount > 0;
+  const { data: summary, dataUpdatedAt } = isFallback ? earlierSummary : query;
   if (!summary) return <QueryFallback query={query} />;
 
   return (
     <>
-      {summary.date !== date && (
-        <Notice message={`${formatDate(date)} hasn’t loaded. These are your last figures.`}>
+      {isFallback && (
+        <Notice message="Today hasn’t loaded yet.">
           {isOnline && (
             <CompactButton
               label="Retry"

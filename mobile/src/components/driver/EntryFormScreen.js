@@ -10,20 +10,13 @@ import { ConfirmSheet } from '../layout/ConfirmSheet';
 import { Screen } from '../layout/Screen';
 import { ScrollBody } from '../layout/ScrollBody';
 
-/** The frame of a `useEntryForm` form. `staleMessage` says what could not be recorded if the booking changed. */
-export function EntryFormScreen({
-  title,
-  entry,
-  submitLabel,
-  staleMessage = 'Your entry wasn’t recorded.',
-  onSubmit,
-  children,
-}) {
-  const { booking, write, isStale, isUnconfirmed, discardEntry } = entry;
+/** The frame of a `useEntryForm` form. */
+export function EntryFormScreen({ title, entry, submitLabel, onSubmit, children }) {
+  const { booking, write, staleMessage, isUnconfirmed, discardEntry } = entry;
   const [isDiscarding, setIsDiscarding] = useState(false);
   const discardButton = <CompactButton label="Discard entry" onPress={() => setIsDiscarding(true)} />;
 
-  const footer = isStale ? (
+  const footer = staleMessage ? (
     <>
       <Notice tone="danger" title={ERROR_MESSAGES.booking_changed} message={staleMessage} />
       <CallOfficeButton variant="primary" isCompact={false} />
@@ -37,12 +30,12 @@ export function EntryFormScreen({
     <Screen title={title} footer={footer}>
       <ScrollBody>
         <View>
-          <AppText variant="heading">{booking.customer.name}</AppText>
+          <AppText variant="strong">{booking.customer.name}</AppText>
           <SecondaryText>
             {booking.number} · {booking.addressSnapshot.area}
           </SecondaryText>
         </View>
-        {isUnconfirmed && !isStale && (
+        {isUnconfirmed && !staleMessage && (
           <Notice message="This entry isn’t saved yet. Check it and tap Retry.">{discardButton}</Notice>
         )}
         {children}

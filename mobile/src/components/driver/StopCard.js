@@ -1,8 +1,10 @@
+import { sumQuantities } from '@fullflame/domain';
 import { View } from 'react-native';
 import { useSupplier } from '../../context/SupplierContext';
 import { useOpenBooking } from '../../hooks/useOpenBooking';
 import { layout } from '../../styles/layout';
 import { colors } from '../../styles/tokens';
+import { getStopTotals } from '../../utils/driverDay';
 import { formatItems } from '../../utils/products';
 import { AppText, SecondaryText } from '../base/AppText';
 import { Card } from '../base/Card';
@@ -27,7 +29,8 @@ function StopMarker({ stop: { dayStatus, sequence } }) {
 export function StopCard({ stop }) {
   const { formatDate } = useSupplier();
   const openBooking = useOpenBooking();
-  const isRebooked = stop.dayStatus === 'failed' && stop.status === 'assigned';
+  const isRebooked = stop.dayStatus === 'failed' && stop.status !== 'failed';
+  const isPartial = stop.dayStatus === 'delivered' && stop.items.some((item) => item.deliveredQty < item.qty);
   return (
     <Card
       isHighlighted={stop.dayStatus === 'remaining' && stop.status === 'out_for_delivery'}
@@ -48,6 +51,12 @@ export function StopCard({ stop }) {
           {formatItems(stop.items)}
         </IconText>
         {stop.overdue && <Tag label="Overdue" icon="time-outline" tone="danger" />}
+        {isPartial && (
+          <Tag
+            label={`${getStopTotals(stop).cylindersDelivered} of ${sumQuantities(stop.items)} delivered`}
+            tone="accent"
+          />
+        )}
         {isRebooked && <Tag label={`Rebooked: ${formatDate(stop.scheduledDate)}`} tone="info" />}
       </View>
     </Card>

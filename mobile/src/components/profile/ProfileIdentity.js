@@ -12,8 +12,8 @@ const LONG_NAME_LENGTH = 28;
 export function ProfileIdentity({ account: { name, phone } }) {
   return (
     <View style={styles.row}>
-      <LinearGradient aria-hidden colors={gradients.card} style={styles.avatar}>
-        <AppText variant="display" color={colors.accentBright}>
+      <LinearGradient colors={gradients.card} style={styles.avatar}>
+        <AppText aria-hidden variant="display" color={colors.accentBright}>
           {getInitials(name)}
         </AppText>
       </LinearGradient>

@@ -1,6 +1,4 @@
-import { parseAmountText } from '@fullflame/domain';
 import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
 import { CompletionCheckSheet } from '../../components/driver/CompletionCheckSheet';
 import { CompletionFields } from '../../components/driver/CompletionFields';
 import { EntryFormScreen } from '../../components/driver/EntryFormScreen';
@@ -10,7 +8,7 @@ import { checkCompletion, createCompletionSchema, getCompletionFormValues } from
 
 export function CompleteDeliveryScreen({ navigation, route }) {
   const { booking } = route.params;
-  const { formatMoney, fractionDigits } = useSupplier();
+  const { fractionDigits } = useSupplier();
   const [transitionToConfirm, setTransitionToConfirm] = useState(null);
   const entry = useEntryForm({
     outcome: 'delivered',
@@ -19,11 +17,6 @@ export function CompleteDeliveryScreen({ navigation, route }) {
     successMessage: `${booking.number} delivered`,
   });
   const { form, submitEntry } = entry;
-  const [paymentMode, amountText] = useWatch({
-    control: form.control,
-    name: ['paymentMode', 'collectedAmount'],
-  });
-  const cashAmount = paymentMode === 'cash' && parseAmountText(amountText, fractionDigits).amount;
   const closeSheet = () => setTransitionToConfirm(null);
 
   const checkAndSubmit = form.handleSubmit((transition) => {
@@ -32,17 +25,14 @@ export function CompleteDeliveryScreen({ navigation, route }) {
     else submitEntry(transition);
   });
 
+  function openFailureForm() {
+    closeSheet();
+    navigation.replace('FailedDelivery', { booking });
+  }
+
   return (
-    <EntryFormScreen
-      title="Complete delivery"
-      entry={entry}
-      submitLabel="Submit"
-      staleMessage={
-        cashAmount ? `${formatMoney(cashAmount)} in cash wasn’t recorded. Tell the office.` : undefined
-      }
-      onSubmit={checkAndSubmit}
-    >
-      <CompletionFields form={form} booking={booking} />
+    <EntryFormScreen title="Complete delivery" entry={entry} submitLabel="Submit" onSubmit={checkAndSubmit}>
+      <CompletionFields form={form} booking={booking} onReportFailure={openFailureForm} />
       {transitionToConfirm && (
         <CompletionCheckSheet
           {...checkCompletion(booking, transitionToConfirm)}
@@ -50,10 +40,7 @@ export function CompleteDeliveryScreen({ navigation, route }) {
             closeSheet();
             submitEntry(transitionToConfirm);
           }}
-          onReportFailure={() => {
-            closeSheet();
-            navigation.replace('FailedDelivery', { booking });
-          }}
+          onReportFailure={openFailureForm}
           onClose={closeSheet}
         />
       )}

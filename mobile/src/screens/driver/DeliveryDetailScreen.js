@@ -1,7 +1,7 @@
 import { AddressSummary } from '../../components/address/AddressSummary';
 import { PinMap } from '../../components/address/PinMap';
 import { SecondaryText } from '../../components/base/AppText';
-import { Button, CompactButton } from '../../components/base/Button';
+import { CompactButton } from '../../components/base/Button';
 import { CallOfficeButton } from '../../components/base/CallOfficeButton';
 import { Card } from '../../components/base/Card';
 import { BookingAmounts } from '../../components/booking/BookingAmounts';
@@ -9,51 +9,16 @@ import { BookingStatusRow } from '../../components/booking/BookingStatusRow';
 import { NoteList } from '../../components/booking/NoteList';
 import { OutcomeNotice } from '../../components/booking/OutcomeNotice';
 import { CallRow } from '../../components/driver/CallRow';
+import { DeliveryActions } from '../../components/driver/DeliveryActions';
 import { UnsavedEntryNotice } from '../../components/driver/UnsavedEntryNotice';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Notice } from '../../components/feedback/Notice';
-import { WriteErrorNotice } from '../../components/feedback/WriteErrorNotice';
-import { SubmitButton } from '../../components/form/SubmitButton';
 import { QueryScreen } from '../../components/layout/QueryScreen';
 import { useUnsavedEntries } from '../../hooks/useUnsavedEntries';
 import { useBooking } from '../../services/bookings';
 import { useDeliveryWrite } from '../../services/deliveries';
 import { getPin } from '../../utils/addresses';
 import { openInMaps } from '../../utils/links';
-
-function DeliveryActions({ allowedTransitions, startWrite, openForm }) {
-  if (allowedTransitions.includes('out_for_delivery')) {
-    return (
-      <SubmitButton
-        write={startWrite}
-        label="Start delivery"
-        icon="navigate"
-        onPress={() => startWrite.submit({ to: 'out_for_delivery' })}
-      />
-    );
-  }
-  return (
-    <>
-      {!startWrite.error?.isRetryable && <WriteErrorNotice error={startWrite.error} />}
-      {allowedTransitions.includes('failed') && (
-        <CompactButton
-          needsConnection
-          label="Could not deliver"
-          variant="danger"
-          onPress={() => openForm('FailedDelivery')}
-        />
-      )}
-      {allowedTransitions.includes('delivered') && (
-        <Button
-          needsConnection
-          label="Mark delivered"
-          icon="checkmark-circle"
-          onPress={() => openForm('CompleteDelivery')}
-        />
-      )}
-    </>
-  );
-}
 
 function DeliveryDetails({ booking, onAddNote }) {
   const { customer, addressSnapshot: address, note, notes } = booking;
@@ -93,7 +58,6 @@ export function DeliveryDetailScreen({ navigation, route }) {
   const startWrite = useDeliveryWrite(bookingId, 'transition');
   const unsavedEntries = useUnsavedEntries().filter((entry) => entry.booking.id === bookingId);
   const booking = query.data;
-  const allowedTransitions = booking?.allowedTransitions ?? [];
   const openForm = (screenName) => navigation.navigate(screenName, { booking });
 
   return (
@@ -101,12 +65,8 @@ export function DeliveryDetailScreen({ navigation, route }) {
       title={booking?.number ?? 'Delivery'}
       query={query}
       footer={
-        (allowedTransitions.length > 0 || startWrite.error) && (
-          <DeliveryActions
-            allowedTransitions={allowedTransitions}
-            startWrite={startWrite}
-            openForm={openForm}
-          />
+        (booking?.allowedTransitions.length > 0 || startWrite.error) && (
+          <DeliveryActions booking={booking} startWrite={startWrite} openForm={openForm} />
         )
       }
     >

@@ -21,8 +21,8 @@ function DeliveredStopCard({ stop }) {
   return (
     <Card onPress={() => openBooking(stop.id)}>
       <View style={layout.tightStack}>
-        <View style={layout.row}>
-          <AppText variant="strong" style={layout.fill}>
+        <View style={layout.spreadRow}>
+          <AppText variant="strong" style={layout.shrink}>
             {stop.customer.name}
           </AppText>
           <AppText variant="heading" color={cashCollected > 0 ? colors.accentBright : colors.secondary}>
