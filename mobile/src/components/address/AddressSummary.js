@@ -17,7 +17,7 @@ export function AddressSummary({ address, tag, children }) {
       <View style={layout.row}>
         <IconTile name={getLabelIcon(address.label)} />
         <View style={[layout.fill, layout.spreadRow]}>
-          <AppText variant="strong" style={[layout.grow, layout.shrink]}>
+          <AppText variant="strong" style={layout.shrink}>
             {address.label}
           </AppText>
           {tag}
