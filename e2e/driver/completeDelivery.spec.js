@@ -103,7 +103,12 @@ test('delivering nothing suggests a failure, and the attempt after a rebook star
   await app.pressButton('Submit');
   await expect(app.sheet).toContainText('No cylinders delivered?');
   await app.pressButton('Could not deliver');
+  await app.selectOption('Other');
+  await app.pressButton('Submit');
+  const noteError = app.getText('Add a note that says what happened.');
+  await expect(noteError).toBeVisible();
   await app.selectOption('Refused');
+  await expect(noteError).toBeHidden();
   await app.pressButton('Submit');
   await expectRows(app, ['Failed · 1', stop]);
   await expect(app.getButton('Review entry')).toBeHidden();

@@ -22,6 +22,7 @@ export function insertGroupHeadings(stops) {
   });
 }
 
+/** No-break spaces keep each count on the same line as its word. */
 export function describeDayProgress({
   assignedCount,
   remainingCount,
@@ -31,9 +32,9 @@ export function describeDayProgress({
 }) {
   if (assignedCount === 0) return 'No stops on this day';
   if (remainingCount > 0) {
-    return `${remainingCount} of ${assignedCount} left${overdueCount > 0 ? `, ${overdueCount} overdue` : ''}`;
+    return `${remainingCount} of ${assignedCount} left${overdueCount > 0 ? `, ${overdueCount}\u00a0overdue` : ''}`;
   }
-  return `All done: ${deliveredCount} delivered${failedCount > 0 ? `, ${failedCount} failed` : ''}`;
+  return `All done: ${deliveredCount}\u00a0delivered${failedCount > 0 ? `, ${failedCount}\u00a0failed` : ''}`;
 }
 
 export function describeReassignedStops(reassignedCount) {

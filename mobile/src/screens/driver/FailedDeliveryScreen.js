@@ -1,4 +1,5 @@
 import { failedTransitionSchema, MAX_LENGTHS } from '@fullflame/domain';
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { EntryFormScreen } from '../../components/driver/EntryFormScreen';
 import { RadioField } from '../../components/form/RadioField';
@@ -15,6 +16,10 @@ export function FailedDeliveryScreen({ route }) {
   });
   const { form, submitEntry } = entry;
   const failReason = useWatch({ control: form.control, name: 'failReason' });
+  // The reason decides whether the note is required, and the form revalidates only the field that changed.
+  useEffect(() => {
+    if (form.getFieldState('note').invalid) form.trigger('note');
+  }, [form, failReason]);
 
   return (
     <EntryFormScreen
