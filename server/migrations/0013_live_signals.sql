@@ -56,7 +56,11 @@ FOR EACH ROW WHEN (NEW.customer_visible) EXECUTE FUNCTION signal_visible_note();
 CREATE FUNCTION signal_contact_change() RETURNS trigger LANGUAGE plpgsql SET search_path = public, pg_temp AS $$
 BEGIN
   PERFORM publish_invalidation(customer_id, '{bookings}'), publish_invalidation(driver_id, '{bookings,deliveries}')
-  FROM bookings WHERE NEW.id IN (customer_id, driver_id) AND status IN ('assigned', 'out_for_delivery');
+  -- An OR would need a bitmap scan, which the API's connections disable.
+  FROM (
+    SELECT * FROM bookings WHERE customer_id = NEW.id UNION ALL SELECT * FROM bookings WHERE driver_id = NEW.id
+  ) AS user_bookings
+  WHERE status IN ('assigned', 'out_for_delivery');
   RETURN NULL;
 END $$;
 
