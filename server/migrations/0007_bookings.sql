@@ -30,7 +30,7 @@ CREATE TABLE bookings (
 );
 CREATE INDEX bookings_customer_idx ON bookings (customer_id, created_at DESC, serial_number DESC);
 CREATE INDEX bookings_customer_active_idx ON bookings (customer_id) WHERE is_active_status(status);
-CREATE INDEX bookings_driver_open_idx ON bookings (driver_id) WHERE status IN ('assigned', 'out_for_delivery');
+CREATE INDEX bookings_driver_open_idx ON bookings (driver_id) WHERE driver_id IS NOT NULL AND is_active_status(status);
 
 CREATE TABLE booking_items (
   booking_id uuid NOT NULL REFERENCES bookings,
