@@ -1,9 +1,17 @@
 CREATE FUNCTION is_active_status(status text) RETURNS boolean LANGUAGE sql IMMUTABLE
 RETURN status IN ('requested', 'confirmed', 'assigned', 'out_for_delivery');
 
+-- A version 7 UUID: the time in milliseconds, then 74 random bits. A day's bookings then share a few pages of
+-- each index on a booking id, however long the history is.
+CREATE FUNCTION create_time_ordered_uuid() RETURNS uuid LANGUAGE sql
+RETURN (
+  lpad(to_hex((extract(epoch FROM clock_timestamp()) * 1000)::bigint), 12, '0') || '7'
+    || substr(gen_random_uuid()::text, 16)
+)::uuid;
+
 -- The columns that the office writes are validated by triggers, whose errors can name the booking.
 CREATE TABLE bookings (
-  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  id uuid PRIMARY KEY DEFAULT create_time_ordered_uuid(),
   serial_number bigint GENERATED ALWAYS AS IDENTITY,
   -- lpad truncates, so its width grows with the number.
   number text NOT NULL UNIQUE GENERATED ALWAYS AS (
