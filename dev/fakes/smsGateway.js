@@ -9,6 +9,7 @@ export async function startSmsGateway() {
     authOptional: true,
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
+    greetingDelay: 0,
     closeTimeout: 100,
     onData(stream, session, done) {
       simpleParser(stream).then((mail) => {

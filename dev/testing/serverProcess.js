@@ -1,11 +1,11 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
-import { startTestStack } from '../../../dev/testing/testStack.js';
-import { waitUntil } from '../../../dev/testing/waitUntil.js';
+import { startTestStack } from './testStack.js';
+import { waitUntil } from './waitUntil.js';
 import { addDatabaseProxy } from './databaseProxy.js';
 
-export const REPOSITORY_ROOT = path.join(import.meta.dirname, '../../..');
+export const REPOSITORY_ROOT = path.join(import.meta.dirname, '../..');
 const START_TIMEOUT_MS = 60_000;
 
 /** `exitCode` is a promise. `getOutput()` returns stdout and stderr so far. */

@@ -4,7 +4,7 @@ import { LIVE_RESOURCES } from '@fullflame/domain';
 import { connectLiveClient, openLiveSocket } from '../../../dev/testing/liveClient.js';
 import { waitUntil } from '../../../dev/testing/waitUntil.js';
 import { COMMIT_REPLY, prepareBookingWrite } from './bookingWrite.js';
-import { startProcessStack } from './serverProcess.js';
+import { startProcessStack } from '../../../dev/testing/serverProcess.js';
 
 const stack = await startProcessStack();
 const { proxy } = stack.server;

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, beforeEach, mock, test } from 'node:test';
 import { startTestStack } from '../../../dev/testing/testStack.js';
 import { waitUntil } from '../../../dev/testing/waitUntil.js';
-import { startServerProcess } from './serverProcess.js';
+import { startServerProcess } from '../../../dev/testing/serverProcess.js';
 
 mock.timers.enable({ apis: ['setInterval'] });
 const stack = await startTestStack();

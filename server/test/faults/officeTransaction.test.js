@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { waitUntil } from '../../../dev/testing/waitUntil.js';
 import { prepareBookingWrite } from './bookingWrite.js';
-import { startProcessStack } from './serverProcess.js';
+import { startProcessStack } from '../../../dev/testing/serverProcess.js';
 
 const stack = await startProcessStack();
 after(() => stack.close());

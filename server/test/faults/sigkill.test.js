@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { ADDRESS_FIELDS } from '../../../dev/testing/factories.js';
 import { createHttpClient } from '../../../dev/testing/httpClient.js';
 import { COMMIT_REPLY, prepareBookingWrite } from './bookingWrite.js';
-import { startProcessStack, startServerProcess } from './serverProcess.js';
+import { startProcessStack, startServerProcess } from '../../../dev/testing/serverProcess.js';
 
 /** Sends SIGKILL and returns the URL of a new process. */
 async function restartServer(stack, context) {

@@ -7,8 +7,8 @@ import { connectLiveClient, openLiveSocket } from '../../../dev/testing/liveClie
 import { startTestStack } from '../../../dev/testing/testStack.js';
 import { waitUntil } from '../../../dev/testing/waitUntil.js';
 import { prepareBookingWrite } from './bookingWrite.js';
-import { addDatabaseProxy } from './databaseProxy.js';
-import { spawnNpmScript, startProcessStack, waitForListenUrl } from './serverProcess.js';
+import { addDatabaseProxy } from '../../../dev/testing/databaseProxy.js';
+import { spawnNpmScript, startProcessStack, waitForListenUrl } from '../../../dev/testing/serverProcess.js';
 
 // A shutdown that exceeds its timeout exits with status 1, so status 0 shows that nothing delayed it.
 

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
 import { waitUntil } from '../../../dev/testing/waitUntil.js';
 import { readSignInCode, startScriptedSmtpServer } from './scriptedSmtpServer.js';
-import { startProcessStack } from './serverProcess.js';
+import { startProcessStack } from '../../../dev/testing/serverProcess.js';
 
 const smtp = await startScriptedSmtpServer();
 const stack = await startProcessStack({ SMTP_URL: `smtp://${smtp.host}` });

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { createTemporaryDatabase } from '../../../dev/database/postgres.js';
 import { createDatabase } from '../../src/database/database.js';
 import { createPool } from '../../src/database/pool.js';
-import { startDatabaseProxy } from './databaseProxy.js';
+import { startDatabaseProxy } from '../../../dev/testing/databaseProxy.js';
 
 test('a transaction whose connection stops answering fails after one query timeout', async (context) => {
   const temporaryDatabase = await createTemporaryDatabase({ isMigrated: false });

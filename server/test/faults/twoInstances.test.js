@@ -4,7 +4,7 @@ import { connectLiveClient } from '../../../dev/testing/liveClient.js';
 import { waitUntil } from '../../../dev/testing/waitUntil.js';
 import { connectDevice, flushSignals } from '../live/liveSupport.js';
 import { prepareBookingWrite } from './bookingWrite.js';
-import { startProcessStack, startServerProcess } from './serverProcess.js';
+import { startProcessStack, startServerProcess } from '../../../dev/testing/serverProcess.js';
 
 const stack = await startProcessStack();
 const secondServer = await startServerProcess(stack);

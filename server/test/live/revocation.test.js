@@ -4,7 +4,7 @@ import { startLocalApi } from '../../../dev/localApi.js';
 import { connectLiveClient, openLiveSocket } from '../../../dev/testing/liveClient.js';
 import { startTestStack } from '../../../dev/testing/testStack.js';
 import { waitUntil } from '../../../dev/testing/waitUntil.js';
-import { addDatabaseProxy } from '../faults/databaseProxy.js';
+import { addDatabaseProxy } from '../../../dev/testing/databaseProxy.js';
 import { exchangePing, flushSignals } from './liveSupport.js';
 
 const stack = await startTestStack({ startApi: addDatabaseProxy(startLocalApi) });

@@ -4,7 +4,7 @@ import { LIVE_RESOURCES } from '@fullflame/domain';
 import { startLocalApi } from '../../../dev/localApi.js';
 import { connectLiveClient, openLiveSocket } from '../../../dev/testing/liveClient.js';
 import { startTestStack } from '../../../dev/testing/testStack.js';
-import { addDatabaseProxy } from '../faults/databaseProxy.js';
+import { addDatabaseProxy } from '../../../dev/testing/databaseProxy.js';
 import { exchangePing } from './liveSupport.js';
 
 const HEALTH_CHECK_INTERVAL_MS = 10_000;

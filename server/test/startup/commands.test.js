@@ -5,8 +5,8 @@ import { test } from 'node:test';
 import { createTemporaryDatabase } from '../../../dev/database/postgres.js';
 import { SUPPLIER_SETTINGS } from '../../../dev/testing/factories.js';
 import { createOffice } from '../../../dev/testing/office.js';
-import { startDatabaseProxy } from '../faults/databaseProxy.js';
-import { spawnNpmScript, spawnServer } from '../faults/serverProcess.js';
+import { startDatabaseProxy } from '../../../dev/testing/databaseProxy.js';
+import { spawnNpmScript, spawnServer } from '../../../dev/testing/serverProcess.js';
 import { REQUIRED_VARIABLES } from './environment.js';
 
 async function createTestDatabase(context, options) {
