@@ -117,7 +117,11 @@ test('a long list scrolls to the card that changed, can be searched, and refuses
 
   await app.pressButton('Add address');
   await expect(app.toast).toContainText('You can save up to 100 addresses. Delete one to add another.');
-  await expect(app.getByRole('heading', 'Addresses')).toBeVisible();
+  await app.pressButton('Delete Home');
+  await expect(app.sheet.getByRole('radio')).toHaveCount(5);
+  await app.pressButton('Delete address');
+  await expect(app.sheet).toBeHidden();
+  await expect(getAddressCard(app, 'Shop 1').getByText('Default', { exact: true })).toBeInViewport();
 });
 
 test('New booking shows a few of many addresses, and the rest by Show more or search', async ({

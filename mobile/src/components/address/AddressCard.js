@@ -32,7 +32,9 @@ export function AddressCard({ address, isJustSaved, pendingDefaultId, onEdit, on
             />
           )}
         </View>
+        {/* The sheet returns the focus here. Without the key, a recycled card would take it to another address. */}
         <IconButton
+          key={id}
           label={`Delete ${label}`}
           icon="trash-outline"
           color={colors.danger}
