@@ -25,7 +25,7 @@ test('each tapped notification opens its booking and becomes read, on a slow con
   expect(await getUnreadCount(customer)).toBe(1);
 });
 
-test('a driver pages through a day’s notifications, down to a booking that is no longer theirs', async ({
+test('a driver pages down to a booking that is no longer theirs, and the visit clears the badge', async ({
   stack,
   openApp,
 }) => {
@@ -42,6 +42,10 @@ test('a driver pages through a day’s notifications, down to a booking that is 
   await scrollToRow(app, app.getButton(/^Delivery reassigned/));
   await app.pressButton(/^Delivery reassigned/);
   await expect(app.getText('This booking is no longer assigned to you.')).toBeVisible();
+  await app.pressButton('Back');
+  await app.pressButton('Back');
+  await expect(app.getButton('Notifications')).toBeVisible();
+  expect(await getUnreadCount(driver)).toBe(0);
 });
 
 test('a push shows as a toast that opens its booking', async ({ stack, openApp }) => {

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { View } from 'react-native';
 import { AppText, SecondaryText } from '../components/base/AppText';
 import { Card } from '../components/base/Card';
@@ -7,7 +8,7 @@ import { QueryList } from '../components/layout/QueryList';
 import { Screen } from '../components/layout/Screen';
 import { useSupplier } from '../context/SupplierContext';
 import { useOpenNotification } from '../hooks/useOpenNotification';
-import { useNotificationList } from '../services/notifications';
+import { useMarkRead, useNotificationList, useUnreadCount } from '../services/notifications';
 import { layout } from '../styles/layout';
 
 function NotificationCard({ notification }) {
@@ -29,11 +30,21 @@ function NotificationCard({ notification }) {
 
 const renderNotification = ({ item }) => <NotificationCard notification={item} />;
 
-export function NotificationListScreen() {
+export function NotificationListScreen({ navigation }) {
+  const query = useNotificationList();
+  const markRead = useMarkRead();
+  const newestId = query.data?.[0]?.id;
+  const hasUnread = useUnreadCount() > 0;
+  // A driver gets a notification for every stop and taps few of them, so a visit to the list clears the badge.
+  useEffect(() => {
+    if (!hasUnread) return undefined;
+    return navigation.addListener('beforeRemove', () => markRead({ id: newestId, includesOlder: true }));
+  }, [hasUnread, markRead, navigation, newestId]);
+
   return (
     <Screen title="Notifications">
       <QueryList
-        query={useNotificationList()}
+        query={query}
         renderItem={renderNotification}
         emptyState={<EmptyState icon="notifications-outline" message="No notifications yet." />}
       />
