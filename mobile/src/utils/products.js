@@ -4,7 +4,7 @@ export function formatProductName({ name, sizeKg }) {
 }
 
 export function formatItem(item) {
-  return `${item.qty}\u00a0×\u00a0${formatProductName(item)}`;
+  return `${item.qty}\u00a0× ${formatProductName(item)}`;
 }
 
 export function formatItems(items) {

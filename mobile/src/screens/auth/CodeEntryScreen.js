@@ -29,7 +29,6 @@ export function CodeEntryScreen({ navigation, route }) {
   const { error } = verification;
   const isCodeVoid = error?.code === 'code_void' || error?.attemptsRemaining === 0;
   const canResend = remainingSeconds === 0 || isCodeVoid;
-  const resendLabel = codeRequest.error?.isRetryable ? 'Retry' : 'Resend code';
 
   function verifyCode(completeCode) {
     verification.submit(
@@ -79,14 +78,17 @@ export function CodeEntryScreen({ navigation, route }) {
           <CodeInput key={isCodeVoid} code={code} editable={!isCodeVoid} onChange={changeCode} />
         </FieldFrame>
         <WriteErrorNotice error={codeRequest.error} />
-        <View style={layout.wrapRow}>
-          <CompactButton
-            needsConnection
-            label={canResend ? resendLabel : `Resend in ${remainingSeconds} s`}
-            disabled={!canResend}
-            isBusy={codeRequest.isPending}
-            onPress={resendCode}
-          />
+        <View style={layout.spreadRow}>
+          {canResend ? (
+            <CompactButton
+              needsConnection
+              label={codeRequest.error?.isRetryable ? 'Retry' : 'Resend code'}
+              isBusy={codeRequest.isPending}
+              onPress={resendCode}
+            />
+          ) : (
+            <SecondaryText>Resend in {remainingSeconds} s</SecondaryText>
+          )}
           <CompactButton label="Change number" variant="text" onPress={() => navigation.goBack()} />
         </View>
       </ScrollBody>

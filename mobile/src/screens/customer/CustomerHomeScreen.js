@@ -22,7 +22,9 @@ export function CustomerHomeScreen() {
     <QueryScreen title="Home" query={bookingsQuery} footer={<BookGasButton />}>
       {bookingsQuery.data && account && (
         <View>
-          <AppText variant="heading">Hello, {account.name}</AppText>
+          <AppText variant="heading" numberOfLines={2}>
+            Hello, {account.name}
+          </AppText>
           <SecondaryText>{supplierName}</SecondaryText>
         </View>
       )}
