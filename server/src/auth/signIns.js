@@ -1,5 +1,5 @@
 import { hash, randomBytes } from 'node:crypto';
-import DataLoader from 'dataloader';
+import { createBatchLoader } from '../database/batching.js';
 import { ApiError } from '../http/ApiError.js';
 
 const REJECTION_MESSAGES = {
@@ -41,22 +41,16 @@ export async function listEndedSignInIds(database, signInIds) {
   return rows.map((row) => row.id);
 }
 
-/**
- * Returns `authenticateToken(token)`, which resolves to `{ id, role, signInId }` or throws a 401 ApiError.
- * Requests that arrive in the same event loop iteration share one query. Nothing is cached.
- */
+/** Returns `authenticateToken(token)`, which resolves to `{ id, role, signInId }` or throws a 401 ApiError. */
 export function createAuthenticator(database) {
-  const signInLoader = new DataLoader(
-    async (tokenHashes) => {
-      const rows = await database.queryRows(SELECT_SIGN_INS_SQL, [tokenHashes]);
-      const rowsByTokenHash = new Map(rows.map((row) => [row.tokenHash, row]));
-      return tokenHashes.map((tokenHash) => rowsByTokenHash.get(tokenHash));
-    },
-    { cache: false, batchScheduleFn: setImmediate },
-  );
+  const loadSignIn = createBatchLoader(async (tokenHashes) => {
+    const rows = await database.queryRows(SELECT_SIGN_INS_SQL, [tokenHashes]);
+    const rowsByTokenHash = new Map(rows.map((row) => [row.tokenHash, row]));
+    return tokenHashes.map((tokenHash) => rowsByTokenHash.get(tokenHash));
+  });
 
   return async function authenticateToken(token) {
-    const signIn = await signInLoader.load(hashToken(token));
+    const signIn = await loadSignIn(hashToken(token));
     const rejectionCode = signIn ? signIn.rejectionCode : 'unauthenticated';
     if (rejectionCode) throw new ApiError(rejectionCode, REJECTION_MESSAGES[rejectionCode]);
     return { id: signIn.id, role: signIn.role, signInId: signIn.signInId };

@@ -1,7 +1,8 @@
 import { dateSchema, deliveryNoteSchema, transitionSchema } from '@fullflame/domain';
 import { bookingSchema, savedNoteSchema } from '../bookings/schemas.js';
+import { createBatchLoader } from '../database/batching.js';
 import { createQuerySchema, idParamsSchema } from '../http/schemas.js';
-import { getDaySummary, listDeliveries } from './driverDay.js';
+import { listDaySummaries, listDeliveries } from './driverDay.js';
 import { addDeliveryNote } from './notes.js';
 import { daySummarySchema, deliveryListSchema } from './schemas.js';
 import { transitionBooking } from './transitions.js';
@@ -10,6 +11,9 @@ const config = { role: 'driver' };
 const querystring = createQuerySchema({ date: dateSchema });
 
 export function registerDeliveryRoutes(app) {
+  // Starting this statement costs about as much as one driver's rows, so concurrent requests share it.
+  const loadDaySummary = createBatchLoader((requests) => listDaySummaries(app.database, requests));
+
   app.get('/driver/deliveries', {
     config,
     schema: { summary: "List a day's stops", querystring, response: { 200: deliveryListSchema } },
@@ -19,7 +23,7 @@ export function registerDeliveryRoutes(app) {
   app.get('/driver/summary', {
     config,
     schema: { summary: "Get a day's counts and totals", querystring, response: { 200: daySummarySchema } },
-    handler: ({ user, query }) => getDaySummary(app.database, user.id, query.date),
+    handler: ({ user, query }) => loadDaySummary({ driverId: user.id, date: query.date }),
   });
 
   app.post('/bookings/:id/transition', {

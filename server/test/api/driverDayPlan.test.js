@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
-import { getDaySummary, listDeliveries } from '../../src/deliveries/driverDay.js';
+import { recordStatement } from '../../../dev/testing/recordStatement.js';
+import { listDaySummaries, listDeliveries } from '../../src/deliveries/driverDay.js';
 import { startCheckedStack } from '../support/checkedStack.js';
 
 const { office, server, createBooking, createDriver } = await startCheckedStack();
@@ -38,15 +39,19 @@ function countRowsRead({ Plans: children = [], ...node }) {
   return children.reduce((total, child) => total + countRowsRead(child), rowsPerLoop * node['Actual Loops']);
 }
 
-for (const runQuery of [getDaySummary, listDeliveries]) {
-  it(`${runQuery.name} reads that day's rows, not the driver's history`, async () => {
-    const sql = runQuery({ queryJson: (text) => text });
+const QUERIES = {
+  summary: (database) => listDaySummaries(database, [{ driverId: driver.id, date: booking.scheduledDate }]),
+  deliveries: (database) => listDeliveries(database, driver.id, booking.scheduledDate),
+};
+
+for (const [name, runQuery] of Object.entries(QUERIES)) {
+  it(`the ${name} query reads that day's rows, not the driver's history`, async () => {
+    const { text, values } = await recordStatement(runQuery);
+    const literals = values.map((value) => (Array.isArray(value) ? `'{${value}}'` : `'${value}'`));
     // The API's own connection has the planner settings, and so the generic plan, that production uses.
     const row = await server.app.database.runTransaction(driver.id, async (transaction) => {
-      await transaction.queryRows(`PREPARE ${runQuery.name} AS ${sql}`);
-      return transaction.queryRow(
-        `EXPLAIN (ANALYZE, FORMAT JSON) EXECUTE ${runQuery.name}('${driver.id}', NULL)`,
-      );
+      await transaction.queryRows(`PREPARE ${name} AS ${text}`);
+      return transaction.queryRow(`EXPLAIN (ANALYZE, FORMAT JSON) EXECUTE ${name}(${literals})`);
     });
     const rowCount = countRowsRead(JSON.parse(row['QUERY PLAN'])[0].Plan);
     assert.ok(rowCount >= 3 && rowCount <= MAX_ROWS_READ, `The plan read ${rowCount} rows for 3 stops.`);
