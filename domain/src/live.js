@@ -11,3 +11,6 @@ export const LIVE_RESOURCES = [
 
 /** WebSocket close code for a missing, unknown or revoked token. */
 export const LIVE_CLOSE_UNAUTHENTICATED = 4401;
+
+/** The only frame that a client may send after `authenticate`. It gets no answer. */
+export const LIVE_PING_FRAME = '{"type":"ping"}';

@@ -69,6 +69,11 @@ describe('on Home', () => {
     expect(listRequests('GET /bookings')).not.toHaveLength(0);
   });
 
+  test('an idle socket is written to, so that a dead one closes', async () => {
+    await advanceTime(25_000);
+    expect(listOpenSockets()[0].sentMessages.slice(1)).toEqual([{ type: 'ping' }]);
+  });
+
   test('only a known disconnection is offline, and no host is probed', async () => {
     await setConnection(false);
     expect(queryOfflineBanner()).toBeOnTheScreen();

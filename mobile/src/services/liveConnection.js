@@ -1,8 +1,10 @@
-import { LIVE_CLOSE_UNAUTHENTICATED } from '@fullflame/domain';
+import { LIVE_CLOSE_UNAUTHENTICATED, LIVE_PING_FRAME } from '@fullflame/domain';
 import { createStore } from '../utils/createStore';
 
 const MIN_RECONNECT_DELAY_MS = 1000;
 const MAX_RECONNECT_DELAY_MS = 15_000;
+// A socket that the server dropped while the phone had no signal closes only when the phone writes to it.
+const PING_INTERVAL_MS = 25_000;
 
 /** The socket that says what is stale. Besides the server's messages it emits `rejected` for a refused token. */
 export function createLiveConnection(apiUrl) {
@@ -31,7 +33,12 @@ export function createLiveConnection(apiUrl) {
     }
 
     openSocket();
+    const pingTimer = setInterval(
+      () => socket.readyState === WebSocket.OPEN && socket.send(LIVE_PING_FRAME),
+      PING_INTERVAL_MS,
+    );
     return () => {
+      clearInterval(pingTimer);
       clearTimeout(reconnectTimer);
       Object.assign(socket, { onopen: null, onmessage: null, onclose: null }).close();
     };

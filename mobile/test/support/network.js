@@ -72,6 +72,8 @@ class FakeXMLHttpRequest {
 }
 
 class FakeWebSocket {
+  static OPEN = 1;
+  readyState = FakeWebSocket.OPEN;
   sentMessages = [];
   isClosed = false;
 

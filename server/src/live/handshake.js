@@ -1,4 +1,4 @@
-import { LIVE_CLOSE_UNAUTHENTICATED } from '@fullflame/domain';
+import { LIVE_CLOSE_UNAUTHENTICATED, LIVE_PING_FRAME } from '@fullflame/domain';
 import { z } from 'zod';
 
 const AUTHENTICATION_TIMEOUT_MS = 5000;
@@ -15,13 +15,16 @@ function readToken(data) {
   }
 }
 
-/** Waits for the client's only message, `authenticate`, then adds the socket to `registry` and sends `ready`. */
+/** Waits for the client's `authenticate` message, then adds the socket to `registry` and sends `ready`. */
 export function startHandshake(socket, { authenticateToken, registry, getRevocationCount }) {
   const timer = setTimeout(() => socket.close(LIVE_CLOSE_UNAUTHENTICATED), AUTHENTICATION_TIMEOUT_MS);
   socket.once('close', () => clearTimeout(timer));
   socket.once('message', async (data) => {
     clearTimeout(timer);
-    socket.once('message', () => socket.close(CLOSE_POLICY_VIOLATION));
+    socket.on(
+      'message',
+      (frame) => String(frame) !== LIVE_PING_FRAME && socket.close(CLOSE_POLICY_VIOLATION),
+    );
     const token = readToken(data);
     if (!token) return socket.close(LIVE_CLOSE_UNAUTHENTICATED);
     try {

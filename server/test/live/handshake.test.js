@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
 import net from 'node:net';
 import { after, test } from 'node:test';
 import { connectLiveClient, openLiveSocket } from '../../../dev/testing/liveClient.js';
@@ -64,8 +65,14 @@ test('a text frame with invalid UTF-8 is closed with 1007', async () => {
   assert.equal(await waitForCloseCode(client), 1007);
 });
 
-test('a message after the handshake is closed with 1008', async () => {
+test('after the handshake a ping is accepted, and any other message is closed with 1008', async () => {
   const client = await connectLiveClient(url, token);
+  client.socket.send(JSON.stringify({ type: 'ping' }));
+  client.socket.ping();
+  assert.equal(
+    await Promise.race([once(client.socket, 'pong').then(() => 'open'), client.closeCode]),
+    'open',
+  );
   client.socket.send('{"type":');
   assert.equal(await waitForCloseCode(client), 1008);
 });
