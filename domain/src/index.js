@@ -8,4 +8,4 @@ export * from './live.js';
 export * from './money.js';
 export * from './phone.js';
 export * from './scalars.js';
-export { countCodePoints } from './text.js';
+export { countCodePoints, normalizeNumericText } from './text.js';

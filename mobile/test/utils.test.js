@@ -1,4 +1,5 @@
 import { bookingNoteSchema, parseAmountText } from '@fullflame/domain';
+import { filterAddresses } from '../src/utils/addresses';
 import {
   formatDate,
   formatRelativeDate,
@@ -73,4 +74,16 @@ test('the domain’s Unicode patterns still hold after Babel has rewritten them 
   expect(parseAmountText('₹ 1,800/-', 2)).toEqual({ amount: 180000 });
   expect(bookingNoteSchema.parse('গেট 🔥🔥')).toBe('গেট 🔥🔥');
   expect(bookingNoteSchema.safeParse('gate \ud83d').success).toBe(false);
+});
+
+test('the address search matches digits in any script', () => {
+  const addresses = ['১৪/২ লেক রোড', '14/2 Lake Road', '9 Park Street'].map((line1) => ({
+    label: 'Home',
+    line1,
+    area: 'Gariahat',
+    city: 'Kolkata',
+    postalCode: '700029',
+  }));
+  for (const searchText of ['14/2', '১৪/২'])
+    expect(filterAddresses(addresses, searchText)).toEqual(addresses.slice(0, 2));
 });

@@ -1,3 +1,4 @@
+import { normalizeNumericText } from '@fullflame/domain';
 import { ADDRESS_LABEL_PRESETS } from '../config/labels';
 
 export function formatAddress({ line1, line2, area, city, postalCode }) {
@@ -17,9 +18,9 @@ export function getPin({ lat, lng }) {
   return lat === null ? null : { lat, lng };
 }
 
-// Phone keyboards type a curly apostrophe, and compose some Indic vowel signs in two ways.
+// Phone keyboards type a curly apostrophe and their own script's digits, and compose some Indic vowel signs in two ways.
 function normalizeSearchText(text) {
-  return text
+  return normalizeNumericText(text)
     .normalize()
     .toLowerCase()
     .replace(/['’.,]/g, '');
