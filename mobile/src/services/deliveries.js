@@ -1,7 +1,5 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useServices } from '../context/ServicesContext';
-import { useSupplier } from '../context/SupplierContext';
-import { applyTransition, recountSummary } from '../utils/driverDay';
 import { playErrorHaptic, playSuccessHaptic } from '../utils/haptics';
 import { useListQuery } from './listQueries';
 import { queryKeys } from './queryKeys';
@@ -29,32 +27,23 @@ export function useEarlierSummary(date) {
     .sort((first, second) => (first.data.date < second.data.date ? 1 : -1))[0];
 }
 
-/** Applies a saved transition to the cache ahead of the refetch, which a weak connection may delay or lose. */
-function storeTransition(queryClient, booking, today) {
-  // The reply to a retry describes the booking at the first attempt, so the cached copy can be newer.
-  const isOlderCopy = (copy) => copy.id === booking.id && copy.events.length < booking.events.length;
-  queryClient.setQueryData(queryKeys.booking(booking.id), (copy) =>
-    !copy || isOlderCopy(copy) ? booking : copy,
+/** The reply to a retry describes the booking at the first attempt, so the cached copy can be newer. */
+function storeTransition(queryClient, booking) {
+  queryClient.setQueryData(queryKeys.booking(booking.id), (cached) =>
+    cached?.events.length >= booking.events.length ? cached : booking,
   );
-  if (!queryClient.getQueryData(queryKeys.stops(today))?.some(isOlderCopy)) return;
-
-  const stops = queryClient.setQueryData(queryKeys.stops(today), (copies) =>
-    applyTransition(copies, booking),
-  );
-  queryClient.setQueryData(queryKeys.summary(today), (summary) => summary && recountSummary(summary, stops));
 }
 
 /** Posts to a booking's `transition` or `notes`. `onSaved` runs even if the screen has been left meanwhile. */
 export function useDeliveryWrite(bookingId, subresource, { initialKey, onSaved } = {}) {
   const queryClient = useQueryClient();
-  const { today } = useSupplier();
   return useKeyedWrite({
     buildRequest: (data) => ({ url: `/bookings/${bookingId}/${subresource}`, data }),
     initialKey,
     resources: ['bookings', 'deliveries'],
     onSuccess(result) {
       playSuccessHaptic();
-      if (subresource === 'transition') storeTransition(queryClient, result.saved, today);
+      if (subresource === 'transition') storeTransition(queryClient, result.saved);
       onSaved?.(result);
     },
     onError: playErrorHaptic,

@@ -1,4 +1,3 @@
-import { sumQuantities } from '@fullflame/domain';
 import { formatCount } from './text';
 
 const GROUP_LABELS = {
@@ -57,39 +56,4 @@ export function sumStopTotals(deliveredStops) {
     for (const [name, value] of Object.entries(getStopTotals(stop))) totals[name] += value;
   }
   return totals;
-}
-
-function compareRouteOrder(first, second) {
-  if (first.sequence === second.sequence) return first.number < second.number ? -1 : 1;
-  return (first.sequence ?? Infinity) - (second.sequence ?? Infinity);
-}
-
-/** Today's `stops` after the driver has started, delivered or failed `booking`. */
-export function applyTransition(stops, booking) {
-  const dayFields =
-    booking.status === 'out_for_delivery'
-      ? { dayStatus: 'remaining' }
-      : { dayStatus: booking.status, overdue: false };
-  return stops
-    .map((stop) => (stop.id === booking.id ? { ...stop, ...booking, ...dayFields } : stop))
-    .sort(compareRouteOrder);
-}
-
-/** Makes `summary` agree with the result of `applyTransition` until the server's own figures arrive. */
-export function recountSummary(summary, stops) {
-  const listStops = (dayStatus) => stops.filter((stop) => stop.dayStatus === dayStatus);
-  const items = listStops('remaining').flatMap((stop) => stop.items);
-  const countRemaining = (productId) => sumQuantities(items.filter((item) => item.productId === productId));
-  return {
-    ...summary,
-    ...sumStopTotals(listStops('delivered')),
-    assignedCount: stops.length + summary.reassignedCount,
-    remainingCount: listStops('remaining').length,
-    deliveredCount: listStops('delivered').length,
-    failedCount: listStops('failed').length + summary.reassignedCount,
-    overdueCount: stops.filter((stop) => stop.overdue).length,
-    remainingItems: summary.remainingItems
-      .map((item) => ({ ...item, qty: countRemaining(item.productId) }))
-      .filter((item) => item.qty > 0),
-  };
 }

@@ -7,12 +7,12 @@ import { useIsOnline } from '../../services/deviceState';
 import { layout } from '../../styles/layout';
 import { formatProductName } from '../../utils/products';
 import { AppText } from '../base/AppText';
-import { CompactButton } from '../base/Button';
 import { Card, Divider } from '../base/Card';
 import { ValueRow } from '../base/ValueRow';
 import { Notice } from '../feedback/Notice';
 import { QueryFallback } from '../feedback/QueryFallback';
 import { RefreshErrorNotice } from '../feedback/RefreshErrorNotice';
+import { RetryButton } from '../feedback/RetryButton';
 import { DayCountsCard } from './DayCountsCard';
 import { SettlementCard } from './SettlementCard';
 
@@ -55,14 +55,7 @@ export function DayFigures({ date, query, notices }) {
     <>
       {isFallback && (
         <Notice message="Today hasn’t loaded yet.">
-          {isOnline && (
-            <CompactButton
-              label="Retry"
-              icon="refresh"
-              isBusy={query.isFetching}
-              onPress={() => query.refetch()}
-            />
-          )}
+          {isOnline && <RetryButton isBusy={query.isFetching} />}
         </Notice>
       )}
       <DayCountsCard summary={summary} updatedAt={dataUpdatedAt} />

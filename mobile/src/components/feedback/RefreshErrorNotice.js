@@ -1,7 +1,7 @@
 import { useSupplier } from '../../context/SupplierContext';
 import { useIsOnline } from '../../services/deviceState';
-import { CompactButton } from '../base/Button';
 import { Notice } from './Notice';
+import { RetryButton } from './RetryButton';
 
 /** Whether `query` shows cached data because its refetch failed. Offline, the banner says so instead. */
 export function useHasRefreshError(query) {
@@ -16,7 +16,7 @@ export function RefreshErrorNotice({ query }) {
       title="Couldn’t refresh"
       message={`This is how it stood at ${formatInstant(query.dataUpdatedAt + clockOffsetMs)}.`}
     >
-      <CompactButton label="Retry" icon="refresh" isBusy={query.isFetching} onPress={() => query.refetch()} />
+      <RetryButton isBusy={query.isFetching} />
     </Notice>
   );
 }

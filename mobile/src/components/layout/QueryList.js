@@ -65,11 +65,7 @@ export function QueryList({
       ListHeaderComponent={
         header || hasRefreshError ? <View style={styles.header}>{headerContent}</View> : null
       }
-      ListFooterComponent={
-        query.hasNextPage ? (
-          <QueryFallback query={{ error: query.isFetching ? null : query.error, refetch: loadNextPage }} />
-        ) : null
-      }
+      ListFooterComponent={query.hasNextPage ? <QueryFallback query={query} onRetry={loadNextPage} /> : null}
       onEndReached={loadNextPage}
       {...listProps}
     />
