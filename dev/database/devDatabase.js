@@ -3,7 +3,7 @@ import { createPool } from '@fullflame/server/src/database/pool.js';
 import { assertDatabaseSupported } from '@fullflame/server/src/startupChecks.js';
 import pg from 'pg';
 import { SEED_MARKER_TABLE, seedDatabase } from '../seed/seedDatabase.js';
-import { createEmptyDatabase } from './postgres.js';
+import { buildLocalDatabaseUrl, createEmptyDatabase } from './postgres.js';
 
 const INVALID_CATALOG_NAME = '3D000';
 const INVALID_AUTHORIZATION_CLASS = '28';
@@ -14,12 +14,16 @@ const SELECT_DATA_TABLES_SQL = `
   WHERE schemaname !~ '^(pg_|information_schema$)'
     AND NOT (tablename = 'schema_migrations' AND to_regclass('supplier_settings') IS NOT NULL)`;
 
+const SELECT_ACCESS_SQL = `
+  SELECT has_schema_privilege('public', 'CREATE') AS "canCreateTables", pg_get_userbyid(datdba) AS "ownerName"
+  FROM pg_database WHERE datname = current_database()`;
+
 function describeConnectionError(error, { host, port, user }) {
   // pg reports a missing password itself, with no SQLSTATE.
   if (error.code?.startsWith(INVALID_AUTHORIZATION_CLASS) || error.message.startsWith('SASL')) {
     return (
       `PostgreSQL refused the role "${user}" (${error.message}).\n` +
-      `Run "sudo -u postgres createuser --createdb --createrole ${user}", or set DATABASE_URL in .env.`
+      `Run "sudo -u postgres createuser --createdb ${user}", or set DATABASE_URL in .env.`
     );
   }
   return (
@@ -46,6 +50,16 @@ async function createDatabaseIfMissing(pool, connectionParameters) {
   }
 }
 
+/** All OS users of a machine have the same default database name, and the first to run owns that database. */
+async function assertDatabaseWritable(pool, { database, user }) {
+  const [{ canCreateTables, ownerName }] = (await pool.query(SELECT_ACCESS_SQL)).rows;
+  if (canCreateTables) return;
+  throw new Error(
+    `the role "${user}" cannot create tables in database "${database}", whose owner is "${ownerName}".\n` +
+      `Use another database by adding this line to .env: DATABASE_URL=${buildLocalDatabaseUrl(`${database}_${user}`)}`,
+  );
+}
+
 async function assertDatabaseEmpty(pool, databaseName) {
   for (const table of (await pool.query(SELECT_DATA_TABLES_SQL)).rows) {
     const { rowCount } = await pool.query(`SELECT FROM ${table.name} LIMIT 1`);
@@ -66,6 +80,7 @@ export async function prepareDevDatabase(databaseUrl) {
   try {
     await createDatabaseIfMissing(pool, connectionParameters);
     await assertDatabaseSupported(pool);
+    await assertDatabaseWritable(pool, connectionParameters);
     const { rows } = await pool.query('SELECT to_regclass($1) IS NOT NULL AS "isSeeded"', [
       SEED_MARKER_TABLE,
     ]);

@@ -9,17 +9,21 @@ import pg from 'pg';
 const DEBIAN_SOCKET_DIRECTORY = '/var/run/postgresql';
 const DATABASE_NAME_IN_URL = /^(postgres(?:ql)?:\/\/[^/?]*)(?:\/[^?]*)?/;
 
-/** `DATABASE_URL` from the environment or `.env`, else `fullflame_dev` on the local server as the OS user. */
+/** The URL of `databaseName` on the local server, as the OS user. */
+export function buildLocalDatabaseUrl(databaseName) {
+  // Debian's server requires a password over TCP. pg cannot find the user name when $USER is unset.
+  const query = existsSync(DEBIAN_SOCKET_DIRECTORY) ? `?host=${DEBIAN_SOCKET_DIRECTORY}` : '';
+  return `postgres://${encodeURIComponent(os.userInfo().username)}@127.0.0.1/${databaseName}${query}`;
+}
+
+/** `DATABASE_URL` from the environment or `.env`, else the local `fullflame_dev`. */
 export function getDevDatabaseUrl() {
   dotenv.config({ path: path.join(import.meta.dirname, '../../.env'), quiet: true });
-  if (process.env.DATABASE_URL) return process.env.DATABASE_URL;
-  // Debian's server takes no password only on its socket. pg cannot find the user name when $USER is unset.
-  const query = existsSync(DEBIAN_SOCKET_DIRECTORY) ? `?host=${DEBIAN_SOCKET_DIRECTORY}` : '';
-  return `postgres://${encodeURIComponent(os.userInfo().username)}@127.0.0.1/fullflame_dev${query}`;
+  return process.env.DATABASE_URL || buildLocalDatabaseUrl('fullflame_dev');
 }
 
 /** The URL of `databaseName` on the same server as the dev database. */
-export function getSiblingDatabaseUrl(databaseName) {
+function getSiblingDatabaseUrl(databaseName) {
   return getDevDatabaseUrl().replace(DATABASE_NAME_IN_URL, `$1/${databaseName}`);
 }
 
@@ -44,7 +48,7 @@ export async function createEmptyDatabase(databaseName) {
 }
 
 /** WITH (FORCE) is not used: it fails when it meets an autovacuum worker, which only a superuser may terminate. */
-export async function dropDatabase(databaseName) {
+async function dropDatabase(databaseName) {
   await runMaintenanceQuery(
     'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user',
     [databaseName],

@@ -96,7 +96,7 @@ for (const signal of ['SIGINT', 'SIGTERM']) {
 }
 
 for (const serverName of ['preview', 'api', 'console']) {
-  test(`a taken ${serverName} port is reported with its fix`, async (context) => {
+  test(`the ${serverName} port in use is reported with its fix`, async (context) => {
     const { port, close } = await startTcpServer();
     context.after(close);
     const expectedStderr = new RegExp(`port ${port} is in use.*\n.*lsof -i :${port}`);
@@ -119,5 +119,9 @@ test('a missing role is reported with its fix', async (context) => {
   );
   context.after(close);
   const environment = { DATABASE_URL: `postgres://asha@${LOOPBACK_HOST}:${port}/fullflame_dev` };
-  await assertStartupFailure(context, { environment }, /role "asha" does not exist.*\n.*createuser .* asha/);
+  await assertStartupFailure(
+    context,
+    { environment },
+    /role "asha" does not exist.*\n.*createuser --createdb asha/,
+  );
 });

@@ -51,6 +51,17 @@ for (const tableName of ['accounts."Sales ledger"', 'public.schema_migrations'])
   });
 }
 
+test('a database in which the role cannot create tables is reported with its fix', async (context) => {
+  const { database, office } = await openDatabase(context, { isMigrated: false });
+  // Sessions assume this predefined role, because the test's own role may be a superuser.
+  await office.query('REVOKE CREATE ON SCHEMA public FROM pg_database_owner');
+  await office.query(`ALTER DATABASE ${database.name} SET role = pg_database_owner`);
+  await assert.rejects(
+    prepareDevDatabase(database.url),
+    new RegExp(`cannot create tables in database "${database.name}".*\n.*DATABASE_URL=.*/${database.name}_`),
+  );
+});
+
 test('a seed that fails part-way leaves nothing, and the next run completes it', async (context) => {
   const { database, office, countRows } = await openDatabase(context);
   await office.query('ALTER TABLE delivery_notes ADD CONSTRAINT injected_failure CHECK (false)');
