@@ -18,7 +18,7 @@ function formatBanner({ previewUrl, consoleUrl, apiUrl }) {
   return `
 Fullflame is running. Press Ctrl-C to stop.
 
-  App           ${previewUrl}   (blank for about a minute on the first run, while it is bundled)
+  App           ${previewUrl}   (blank for up to a minute on the first run, while it is bundled)
   Dev console   ${consoleUrl}   (sign-in codes and the back office)
   API           ${apiUrl}
 
@@ -67,7 +67,7 @@ export async function runDevCommand(ports) {
     for (const port of Object.values(ports)) await assertPortFree(port);
     const previewUrl = `http://${LOOPBACK_HOST}:${ports.preview}`;
     const { apiUrl, consoleUrl } = await startBackend(ports, previewUrl);
-    previewServer = spawnPreviewServer({ url: previewUrl, apiUrl });
+    previewServer = spawnPreviewServer(previewUrl);
     previewServer.listening.then(() => console.log(formatBanner({ previewUrl, consoleUrl, apiUrl })));
     const [exitCode, signal] = await previewServer.exited;
     throw new Error(`the preview server ("expo start" in dev/preview) exited with ${signal ?? exitCode}.`);

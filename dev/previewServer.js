@@ -1,7 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import path from 'node:path';
-import { EXPO_CLI_PATH, EXPO_ENVIRONMENT } from './expoCli.js';
+import { EXPO_CLI_PATH, preparePreviewProcessOptions } from './expoCli.js';
 
 const LISTENING_MESSAGE = 'Waiting on';
 
@@ -16,12 +15,11 @@ async function prefetchBundle(url) {
  * Runs Metro for the browser preview as a child process. `listening` resolves once it accepts requests, and
  * `exited` once it has ended. Its stderr is always shown, and its stdout from `listening` on.
  */
-export function spawnPreviewServer({ url, apiUrl }) {
+export function spawnPreviewServer(url) {
   // Without --localhost, Metro serves the repository's source on every network interface.
   const expoArguments = ['start', '--web', '--localhost', '--port', new URL(url).port];
   const child = spawn(process.execPath, [EXPO_CLI_PATH, ...expoArguments], {
-    cwd: path.join(import.meta.dirname, 'preview'),
-    env: { ...process.env, ...EXPO_ENVIRONMENT, NODE_ENV: 'development', EXPO_PUBLIC_API_URL: apiUrl },
+    ...preparePreviewProcessOptions('development'),
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   // Covers an uncaught exception in this process.

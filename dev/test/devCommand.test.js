@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { mkdtemp, readdir, rm } from 'node:fs/promises';
 import net from 'node:net';
+import os from 'node:os';
+import path from 'node:path';
 import { after, before, test } from 'node:test';
 import { createTemporaryDatabase } from '../database/postgres.js';
 import { assertPortFree, LOOPBACK_HOST } from '../ports.js';
@@ -84,6 +87,15 @@ test('binds no address but 127.0.0.1', { skip: process.platform !== 'linux' }, a
     await assert.rejects(assertPortFree(port), /is in use/);
     await assertPortFree(port, '127.0.0.2');
   }
+});
+
+test('writes temporary files only to a directory of the current OS user', async (context) => {
+  const temporaryDirectory = await mkdtemp(path.join(os.tmpdir(), 'fullflame-test-'));
+  const { child, exitCode } = await startDevCommand(context, { environment: { TMPDIR: temporaryDirectory } });
+  context.after(() => rm(temporaryDirectory, { recursive: true }));
+  child.kill();
+  await exitCode;
+  assert.deepEqual(await readdir(temporaryDirectory), [`fullflame-metro-${os.userInfo().uid}`]);
 });
 
 for (const signal of ['SIGINT', 'SIGTERM']) {

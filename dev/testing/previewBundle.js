@@ -1,19 +1,16 @@
 import { execFile } from 'node:child_process';
 import path from 'node:path';
 import { promisify } from 'node:util';
-import { EXPO_CLI_PATH, EXPO_ENVIRONMENT } from '../expoCli.js';
+import { EXPO_CLI_PATH, preparePreviewProcessOptions, PREVIEW_DIRECTORY } from '../expoCli.js';
 
-const PREVIEW_DIRECTORY = path.join(import.meta.dirname, '../preview');
 const BUNDLE_DIRECTORY = path.join(PREVIEW_DIRECTORY, 'dist');
 // Nothing listens here: Playwright answers for this origin.
 const PREVIEW_ORIGIN = 'http://localhost:8099';
 
 /** Builds the production bundle of the browser preview. */
 export async function exportPreviewBundle() {
-  await promisify(execFile)(process.execPath, [EXPO_CLI_PATH, 'export', '--platform', 'web'], {
-    cwd: PREVIEW_DIRECTORY,
-    env: { ...process.env, ...EXPO_ENVIRONMENT },
-  });
+  const processOptions = preparePreviewProcessOptions('production');
+  await promisify(execFile)(process.execPath, [EXPO_CLI_PATH, 'export', '--platform', 'web'], processOptions);
 }
 
 /** Runs in the page. It stores the sign-in at the first load only, so that a sign-out survives a reload. */
@@ -35,7 +32,7 @@ export async function installPreview(context, { apiUrl, user, previewOptions }) 
       path: path.join(BUNDLE_DIRECTORY, pathname === '/' ? 'index.html' : decodeURIComponent(pathname)),
     });
   });
-  // Chromium does not count a page that came from no address as local.
+  // A fulfilled route has no remote address, so Chromium treats the page as public and blocks its loopback requests.
   await context.grantPermissions(['local-network-access']);
   if (user) await context.addInitScript(storeSignIn, { token: user.token, role: user.role });
   return `${PREVIEW_ORIGIN}/?${new URLSearchParams({ apiPort: new URL(apiUrl).port, ...previewOptions })}`;
