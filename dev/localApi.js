@@ -5,6 +5,7 @@ import { parseServerConfig } from '@fullflame/server/src/config.js';
 import { createPool } from '@fullflame/server/src/database/pool.js';
 import { createSocketPushSender } from '@fullflame/server/src/notifications/socketPushSender.js';
 import { createRecordingPushSender } from './fakes/pushSender.js';
+import { LOOPBACK_HOST } from './ports.js';
 
 // Only the browser preview needs CORS. The plugin's default methods are GET, HEAD and POST.
 const CORS_OPTIONS = {
@@ -38,7 +39,7 @@ export async function startLocalApi({ environment, plugins = [], logger }) {
     plugins: [[cors, CORS_OPTIONS], ...plugins],
     logger,
   });
-  const url = await app.listen({ host: '127.0.0.1', port: config.port });
+  const url = await app.listen({ host: LOOPBACK_HOST, port: config.port });
   return {
     app,
     url,

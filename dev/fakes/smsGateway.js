@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
+import { LOOPBACK_HOST } from '../ports.js';
 
 /** Starts a loopback SMTP server that stands in for the mail-to-SMS gateway and records what it receives. */
 export async function startSmsGateway() {
@@ -27,10 +28,10 @@ export async function startSmsGateway() {
   });
   // A client that disconnects mid-message would otherwise raise an unhandled error event.
   smtpServer.on('error', () => {});
-  await once(smtpServer.listen(0, '127.0.0.1'), 'listening');
+  await once(smtpServer.listen(0, LOOPBACK_HOST), 'listening');
 
   return {
-    url: `smtp://127.0.0.1:${smtpServer.server.address().port}`,
+    url: `smtp://${LOOPBACK_HOST}:${smtpServer.server.address().port}`,
     messages,
     /** Messages for an E.164 `phone`, oldest first, assuming a `{digits}@...` gateway template. */
     listMessages: (phone) => messages.filter((message) => message.to.startsWith(`${phone.slice(1)}@`)),

@@ -2,23 +2,11 @@ import { calculateTotal } from '@fullflame/domain';
 import { createBooking } from '@fullflame/server/src/bookings/createBooking.js';
 import { addDeliveryNote } from '@fullflame/server/src/deliveries/notes.js';
 import { transitionBooking } from '@fullflame/server/src/deliveries/transitions.js';
+import { STATUS_PATHS } from '../testing/factories.js';
 import { PRODUCTS } from './products.js';
 
 const SET_STATUS_SQL = 'UPDATE bookings SET status = $2 WHERE id = $1';
 const ASSIGN_SQL = "UPDATE bookings SET status = 'assigned', driver_id = $2, sequence = $3 WHERE id = $1";
-
-const PREVIOUS_STATUSES = {
-  cancelled: 'requested',
-  confirmed: 'requested',
-  assigned: 'confirmed',
-  out_for_delivery: 'assigned',
-  delivered: 'out_for_delivery',
-  failed: 'out_for_delivery',
-};
-
-function listStatusPath(status) {
-  return status ? [...listStatusPath(PREVIOUS_STATUSES[status]), status] : [];
-}
 
 function buildDelivery(booking, { deliveredQty, paymentMode }) {
   const deliveredItems = booking.items.map((item) => ({ ...item, qty: deliveredQty ?? item.qty }));
@@ -81,5 +69,5 @@ export function listBookingSteps({ transaction, calendar, usersByName, productId
     delivered: outcomeStep,
     failed: outcomeStep,
   };
-  return listStatusPath(plan.status).map((status) => stepsByStatus[status]);
+  return ['requested', ...STATUS_PATHS[plan.status]].map((status) => stepsByStatus[status]);
 }

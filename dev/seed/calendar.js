@@ -3,7 +3,7 @@ const DAY_MS = 24 * 60 * MINUTE_MS;
 const SHIFT_START_MS = 8 * 60 * MINUTE_MS;
 
 /** How many minutes of today's shift have passed at the moment of seeding. */
-export const CURRENT_SHIFT_MINUTE = 190;
+const CURRENT_SHIFT_MINUTE = 190;
 
 const SELECT_CALENDAR_SQL = `
   SELECT today, get_current_time() AS now, get_day_start(today, time_zone) AS "dayStart" FROM supplier_calendar`;

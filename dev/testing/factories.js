@@ -19,7 +19,8 @@ export const ADDRESS_FIELDS = {
   postalCode: '700029',
 };
 
-const STATUS_PATHS = {
+/** For each status, the transitions that take a booking from `requested` to it. */
+export const STATUS_PATHS = {
   requested: [],
   cancelled: ['cancelled'],
   confirmed: ['confirmed'],

@@ -88,8 +88,8 @@ export function registerBookingHandlers(refreshPage) {
     // The second click of a double click would land on the button that has taken this one's position.
     if (!target.matches('button') || clickCount > 1) return;
     const item = target.closest('li');
-    setTexts(item, { refusal: '' });
-    await sendAction(item, target).catch((error) => setTexts(item, { refusal: error.message }));
+    setTexts(item, { error: '' });
+    await sendAction(item, target).catch((error) => setTexts(item, { error: error.message }));
     await refreshPage();
   });
 }

@@ -97,7 +97,7 @@
                 <button type="button" class="button warning" value="cancel">Cancel</button>
               </div>
             </form>
-            <p class="error" role="alert" data-text="refusal"></p>
+            <p class="error" role="alert" data-text="error"></p>
           </li>
         </template>
       </section>

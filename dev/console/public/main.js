@@ -29,7 +29,7 @@ async function refreshPage() {
     const response = await fetch('/state');
     const body = await response.json();
     if (!response.ok) throw new Error(body.message);
-    // A poll that an action has overtaken would bring back the previous status.
+    // An out-of-order response would render the status from before the latest action.
     if (requestId === latestRequestId) renderState(body);
     setText(connectionStatus, '');
   } catch (error) {
