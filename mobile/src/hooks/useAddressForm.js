@@ -16,7 +16,10 @@ const CONFLICT_ERROR_CODES = ['address_changed', 'not_found'];
 export function useAddressForm({ initialAddress, failedAddress, addresses, onSaved }) {
   const { countryCode } = useSupplier();
   const resolver = useMemo(() => zodResolver(createAddressFormSchema(countryCode)), [countryCode]);
-  const form = useForm({ defaultValues: getAddressFormValues(initialAddress), resolver });
+  const form = useForm({
+    defaultValues: { ...getAddressFormValues(initialAddress), isDefault: addresses.length === 0 },
+    resolver,
+  });
   const write = useSaveAddress();
   const findAddress = (address) => addresses.find(({ id }) => id === address?.id);
 

@@ -3,7 +3,7 @@ import { formatPhoneNumber } from '@fullflame/domain';
 const LOCATION_FIELDS = ['line1', 'area', 'city', 'postalCode'];
 const TEXT_FIELDS = ['label', ...LOCATION_FIELDS, 'line2', 'landmark', 'instructions', 'contactName'];
 
-/** In the form, `isDefault` means "make this the default", so it starts off for any address. */
+/** In the form, `isDefault` means "make this the default", so it is not copied from `address`. */
 export function getAddressFormValues(address = {}) {
   return {
     ...Object.fromEntries(TEXT_FIELDS.map((name) => [name, address[name] ?? ''])),
