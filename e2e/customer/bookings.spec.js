@@ -1,5 +1,5 @@
 import { getBookingCard, openBooking } from '../support/flows.js';
-import { disableLiveUpdates, dropReplies, holdRequests } from '../support/network.js';
+import { disableLiveUpdates, dropReplies, failRequests, holdRequests } from '../support/network.js';
 import { scrollToRow } from './scrollToRow.js';
 import { expect, test } from './bookingFixtures.js';
 
@@ -40,6 +40,24 @@ test('Home has a card for each active booking, and a booking keeps its timeline 
   await expect(app.getByRole('listitem')).toHaveCount(3);
   await releaseRequests();
   await expect(app.getByRole('listitem')).toHaveCount(4);
+});
+
+test('Booking detail shows the listed booking with one Retry when its timeline fails to load', async ({
+  stack,
+  customer,
+  openApp,
+}) => {
+  const booking = await stack.createBooking({ customer });
+  const app = await openApp(customer, { beforeLoad: disableLiveUpdates });
+  const restoreRequests = await failRequests(app, /^GET \/bookings\/./);
+  await openBooking(app, booking);
+  await expect(app.getText('Couldn’t refresh')).toBeVisible();
+  await expect(app.getButton('Retry')).toHaveCount(1);
+  await expect(app.getValue('Estimated total', '₹1,800')).toBeInViewport();
+
+  restoreRequests();
+  await app.pressButton('Retry');
+  await expect(app.getByRole('listitem')).toHaveText([/^Requested/]);
 });
 
 test('History loads 20 bookings at a time, newest first', async ({ stack, customer, openApp }) => {

@@ -1,7 +1,7 @@
 import { AddressSummary } from '../../components/address/AddressSummary';
 import { DoorContactLine } from '../../components/address/DoorContactLine';
 import { PinMap } from '../../components/address/PinMap';
-import { AppText } from '../../components/base/AppText';
+import { AppText, SecondaryText } from '../../components/base/AppText';
 import { Card } from '../../components/base/Card';
 import { BookingAmounts } from '../../components/booking/BookingAmounts';
 import { BookingProgress } from '../../components/booking/BookingProgress';
@@ -11,7 +11,6 @@ import { NoteList } from '../../components/booking/NoteList';
 import { OutcomeNotice } from '../../components/booking/OutcomeNotice';
 import { StatusTimeline } from '../../components/booking/StatusTimeline';
 import { EmptyState } from '../../components/feedback/EmptyState';
-import { QueryFallback } from '../../components/feedback/QueryFallback';
 import { QueryScreen } from '../../components/layout/QueryScreen';
 import { useBooking } from '../../services/bookings';
 import { getPin } from '../../utils/addresses';
@@ -40,7 +39,11 @@ export function CustomerBookingScreen({ route }) {
       <BookingProgress booking={booking} />
       <OutcomeNotice booking={booking} />
       <Card title="Timeline">
-        {events ? <StatusTimeline events={events} /> : <QueryFallback query={query} />}
+        {events ? (
+          <StatusTimeline events={events} />
+        ) : (
+          <SecondaryText>{query.isFetching ? 'Loading…' : 'Not loaded yet.'}</SecondaryText>
+        )}
       </Card>
       {(driverName || notes.length > 0) && (
         <Card title="Driver">
