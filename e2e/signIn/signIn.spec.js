@@ -1,7 +1,7 @@
 import { createHmac } from 'node:crypto';
 import { expect, test } from '../support/fixtures.js';
 import { requestCode } from '../support/flows.js';
-import { failRequests } from '../support/network.js';
+import { failRequests, holdRequests } from '../support/network.js';
 
 const UNREACHABLE_MESSAGE = /^We couldn’t reach the supplier/;
 
@@ -77,7 +77,26 @@ test('a code signs in on its sixth digit, typed or pasted', async ({ stack, open
   }
 });
 
-test('five wrong tries or expiry void a code, and a new one can be requested at once', async ({
+test('a code that is corrected during a slow verification is kept', async ({ stack, openApp }) => {
+  const customer = await stack.createCustomer();
+  const app = await openApp();
+  await requestCode(app, stack, customer);
+  await replaceCode(stack, customer, '123456');
+  const releaseRequests = await holdRequests(app, /verify$/);
+  await app.getField('Sign-in code').fill('123459');
+  await expect(app.getButton('Sign in')).toHaveAttribute('aria-busy', 'true');
+  await app.page.keyboard.press('Backspace');
+  await app.page.keyboard.type('6');
+  releaseRequests();
+
+  await expect(app.getButton('Sign in')).not.toHaveAttribute('aria-busy', 'true');
+  await expect(app.getField('Sign-in code')).toHaveValue('123456');
+  await expect(app.getByRole('alert')).toBeHidden();
+  await app.pressButton('Sign in');
+  await expect(app.getText('No active bookings.')).toBeVisible();
+});
+
+test('five incorrect attempts or expiry void a code, and a new one can be requested at once', async ({
   stack,
   openApp,
 }) => {
@@ -87,9 +106,9 @@ test('five wrong tries or expiry void a code, and a new one can be requested at 
   const getLastCode = () => stack.smsGateway.messages.at(-1).code;
   await requestCode(app, stack, customer);
   await replaceCode(stack, customer, '123456');
-  for (const remainder of ['4 tries', '3 tries', '2 tries', '1 try']) {
+  for (const remainingAttemptsText of ['4 tries', '3 tries', '2 tries', '1 try']) {
     await codeField.fill('000000');
-    await expect(app.getText(`That code isn’t right. ${remainder} left.`)).toBeVisible();
+    await expect(app.getText(`That code isn’t right. ${remainingAttemptsText} left.`)).toBeVisible();
     await expect(codeField).toBeEmpty();
   }
   await codeField.fill('000000');
@@ -108,7 +127,10 @@ test('five wrong tries or expiry void a code, and a new one can be requested at 
   await expect(app.getText('No active bookings.')).toBeVisible();
 });
 
-test('a code can be resent 60 seconds after the previous one', async ({ stack, openApp }) => {
+test('a code can be resent 60 seconds after the previous one, and a failed resend can be retried', async ({
+  stack,
+  openApp,
+}) => {
   const startTime = Date.now();
   const app = await openApp(null, { beforeLoad: (page) => page.clock.setFixedTime(startTime) });
   await requestCode(app, stack, await stack.createCustomer());
@@ -117,8 +139,16 @@ test('a code can be resent 60 seconds after the previous one', async ({ stack, o
   await expect(app.getText('Resend in 1 s')).toBeVisible();
   await expect(app.getButton('Resend code')).toBeHidden();
   await app.page.clock.setFixedTime(startTime + 60_000);
+  const restoreRequests = await failRequests(app, /^POST/);
   await app.pressButton('Resend code');
+  await expect(app.getText(UNREACHABLE_MESSAGE)).toBeVisible();
+  await app.getField('Sign-in code').fill('000000');
+  await expect(app.getButton(/^Retry/)).toHaveText(['Retry sending', 'Retry']);
+
+  restoreRequests();
+  await app.pressButton('Retry sending');
   await expect(app.getText('Resend in 60 s')).toBeVisible();
+  await expect(app.getText(UNREACHABLE_MESSAGE)).toHaveCount(0);
   expect(stack.smsGateway.messages).toHaveLength(2);
 });
 

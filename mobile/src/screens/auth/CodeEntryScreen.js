@@ -29,12 +29,16 @@ export function CodeEntryScreen({ navigation, route }) {
   const { error } = verification;
   const isCodeVoid = error?.code === 'code_void' || error?.attemptsRemaining === 0;
   const canResend = remainingSeconds === 0 || isCodeVoid;
+  const isCodeComplete = code.length === SIGN_IN_CODE_LENGTH;
+  const showsRejection = isCodeVoid || (isCodeRejection(error) && !isCodeComplete);
+
+  // A code that was edited during the request is not the rejected one, so it is kept.
+  function clearRejectedCode(cause, { code: submittedCode }) {
+    if (isCodeRejection(cause)) setCode((currentCode) => (currentCode === submittedCode ? '' : currentCode));
+  }
 
   function verifyCode(completeCode) {
-    verification.submit(
-      { phone, code: completeCode },
-      { onError: (cause) => isCodeRejection(cause) && setCode('') },
-    );
+    verification.submit({ phone, code: completeCode }, { onError: clearRejectedCode });
   }
 
   function changeCode(nextCode) {
@@ -61,7 +65,7 @@ export function CodeEntryScreen({ navigation, route }) {
           write={verification}
           error={isCodeRejection(error) ? null : error}
           label="Sign in"
-          disabled={code.length < SIGN_IN_CODE_LENGTH}
+          disabled={!isCodeComplete || isCodeVoid}
           onPress={() => verifyCode(code)}
         />
       }
@@ -73,7 +77,7 @@ export function CodeEntryScreen({ navigation, route }) {
             {formatPhoneNumber(phone)}
           </AppText>
         </View>
-        <FieldFrame isRevealed errorMessage={isCodeRejection(error) && getErrorMessage(error)}>
+        <FieldFrame isRevealed errorMessage={showsRejection && getErrorMessage(error)}>
           {/* The key mounts a new, focused input once a void code has been replaced. */}
           <CodeInput key={isCodeVoid} code={code} editable={!isCodeVoid} onChange={changeCode} />
         </FieldFrame>
@@ -82,7 +86,7 @@ export function CodeEntryScreen({ navigation, route }) {
           {canResend ? (
             <CompactButton
               needsConnection
-              label={codeRequest.error?.isRetryable ? 'Retry' : 'Resend code'}
+              label={codeRequest.error?.isRetryable ? 'Retry sending' : 'Resend code'}
               isBusy={codeRequest.isPending}
               onPress={resendCode}
             />
