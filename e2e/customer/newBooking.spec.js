@@ -67,7 +67,7 @@ test('quantities, date and note stay within their limits, and Back keeps them', 
 });
 
 for (const isLive of [true, false]) {
-  test(`a new price, a passed date and a withdrawn product are shown before booking, known from ${isLive ? 'the socket' : 'the reply'}`, async ({
+  test(`a new price, a passed date and a withdrawn product are shown before booking, detected from ${isLive ? 'the socket' : 'the reply'}`, async ({
     stack,
     customer,
     openApp,

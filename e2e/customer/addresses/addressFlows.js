@@ -52,7 +52,7 @@ export async function expectFieldValues(app, valuesByLabel) {
     await expect(app.getField(label)).toHaveValue(value);
 }
 
-/** Presses `buttonName` and waits until the form has given way to the list. */
+/** Presses `buttonName` and waits until the address list is shown. */
 export async function saveAndReturn(app, buttonName = 'Save address') {
   await app.pressButton(buttonName);
   await expect(app.getByRole('heading', 'Addresses')).toBeVisible();

@@ -5,7 +5,7 @@ for (const { source, isLive } of [
   { source: 'a live update', isLive: true },
   { source: 'the reply to Save', isLive: false },
 ]) {
-  test.describe(`learned from ${source}`, () => {
+  test.describe(`detected from ${source}`, () => {
     let app;
     let home;
 

@@ -1,7 +1,7 @@
 import { ADDRESS_TEXT, getBookingCard, openBooking } from '../../support/flows.js';
 import { expect, getPinMap, PIN, saveAndReturn, test } from './addressFlows.js';
 
-/** Presses `buttonName` and returns the URL that the app hands to the phone, without opening it. */
+/** Presses `buttonName` and returns the URL that the app passes to `window.open`, without opening it. */
 async function captureOpenedUrl(app, buttonName) {
   await app.page.evaluate(() => {
     window.openedUrl = new Promise((resolve) => (window.open = resolve));

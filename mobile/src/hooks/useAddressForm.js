@@ -4,7 +4,7 @@ import { useMemo, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useSupplier } from '../context/SupplierContext';
 import { useSaveAddress } from '../services/addresses';
-import { getAddressFormValues, hasMovedUnderPin, hasSameValues } from '../utils/addressForm';
+import { getAddressFormValues, hasStalePin, hasSameValues } from '../utils/addressForm';
 
 const CONFLICT_ERROR_CODES = ['address_changed', 'not_found'];
 
@@ -35,7 +35,7 @@ export function useAddressForm({ initialAddress, failedAddress, addresses, onSav
 
   /** Returns the question to ask, once, before `fields` are saved. */
   function findPrompt(fields) {
-    if (hasMovedUnderPin(form.formState.defaultValues, fields)) return 'pin';
+    if (hasStalePin(form.formState.defaultValues, fields)) return 'pin';
     const isUncorrected =
       failedAddress && hasSameValues(getAddressFormValues(failedAddress), getAddressFormValues(fields));
     return isUncorrected ? 'uncorrected' : null;

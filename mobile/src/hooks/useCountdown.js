@@ -14,5 +14,5 @@ export function useCountdown(durationSeconds) {
     return () => clearInterval(timer);
   }, [isRunning]);
 
-  return { remainingSeconds, restart: () => setStartedAt(Date.now()) };
+  return { remainingSeconds, restartCountdown: () => setStartedAt(Date.now()) };
 }

@@ -23,7 +23,7 @@ async function requestFix(location) {
 
 /**
  * Calls `onFix(pin)` with the phone's position after `startLocating()`. `status` is `idle`, `locating`, `denied`,
- * `blocked`, `disabled` or `unavailable`. After `cancelLocating()`, a fix that is still on its way is discarded.
+ * `blocked`, `disabled` or `unavailable`. After `cancelLocating()`, a pending fix is discarded.
  */
 export function useCurrentLocation(onFix) {
   const { location } = useAdapters();

@@ -39,7 +39,7 @@ export function useAddressList() {
 
 /** Updates `baseAddress`, at the version that the form started from, or creates an address without one. */
 export function useSaveAddress() {
-  const storeAddress = useListUpdate(upsertAddress);
+  const upsertCachedAddress = useListUpdate(upsertAddress);
   return useKeyedWrite({
     buildRequest: ({ baseAddress, fields }) =>
       baseAddress
@@ -50,7 +50,7 @@ export function useSaveAddress() {
           }
         : { url: '/addresses', data: fields },
     resources,
-    onSuccess: ({ saved }) => storeAddress(saved),
+    onSuccess: ({ saved }) => upsertCachedAddress(saved),
   });
 }
 
@@ -59,12 +59,12 @@ export function useSetDefaultAddress() {
 }
 
 export function useDeleteAddress() {
-  const dropAddress = useListUpdate(removeAddress);
+  const removeCachedAddress = useListUpdate(removeAddress);
   return useWrite({
     send: (apiClient, { addressId, newDefaultId }) =>
       apiClient.delete(`/addresses/${addressId}`, { params: { newDefaultId } }),
     resources,
-    onSuccess: (reply, deletion) => dropAddress(deletion),
+    onSuccess: (reply, deletion) => removeCachedAddress(deletion),
   });
 }
 

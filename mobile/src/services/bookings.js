@@ -69,6 +69,6 @@ export function useCreateBooking() {
   });
 }
 
-export function useBookingCancellation() {
+export function useCancelBooking() {
   return useBookingWrite({ buildRequest: (bookingId) => ({ url: `/bookings/${bookingId}/cancel` }) });
 }

@@ -16,7 +16,7 @@ export function getAddressFormValues(address = {}) {
 }
 
 /** Whether `fields` describe another location than `address` while keeping its pin. */
-export function hasMovedUnderPin(address, fields) {
+export function hasStalePin(address, fields) {
   const hasSamePin = fields.lat !== null && fields.lat === address.lat && fields.lng === address.lng;
   return hasSamePin && LOCATION_FIELDS.some((name) => fields[name] !== address[name]);
 }

@@ -1,6 +1,6 @@
 import { ACTIVE_STATUSES } from '@fullflame/domain';
 import { useState } from 'react';
-import { useBookingCancellation } from '../../services/bookings';
+import { useCancelBooking } from '../../services/bookings';
 import { layout } from '../../styles/layout';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { showToast } from '../../utils/toast';
@@ -33,7 +33,7 @@ function FailureActions({ booking: { failReason, addressSnapshot, items } }) {
 }
 
 export function CustomerBookingActions({ booking }) {
-  const cancellation = useBookingCancellation();
+  const cancellation = useCancelBooking();
   const [isConfirming, setIsConfirming] = useState(false);
 
   function closeSheet() {
@@ -41,7 +41,7 @@ export function CustomerBookingActions({ booking }) {
     cancellation.reset();
   }
 
-  // A toast outlives these actions, which the reload may remove.
+  // The refetch may unmount this component, so the error is shown in a toast.
   function reportStaleBooking(error) {
     if (error.code !== 'booking_changed') return;
     closeSheet();

@@ -18,7 +18,7 @@ export function ProductStep({ products, items, onQuantityChange }) {
     );
   }
 
-  const availableQuantity = MAX_TOTAL_QUANTITY - sumQuantities(items);
+  const remainingQuantity = MAX_TOTAL_QUANTITY - sumQuantities(items);
   return (
     <>
       {products.map((product) => {
@@ -30,7 +30,7 @@ export function ProductStep({ products, items, onQuantityChange }) {
               label={formatProductName(product)}
               hint={formatMoney(product.unitPrice)}
               value={qty}
-              max={Math.min(MAX_ITEM_QUANTITY, qty + availableQuantity)}
+              max={Math.min(MAX_ITEM_QUANTITY, qty + remainingQuantity)}
               onChange={(nextQty) => onQuantityChange(product.id, nextQty)}
             />
           </Card>

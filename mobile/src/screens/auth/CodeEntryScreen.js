@@ -23,7 +23,7 @@ const isCodeRejection = (error) => ['code_incorrect', 'code_void'].includes(erro
 export function CodeEntryScreen({ navigation, route }) {
   const { phone } = route.params;
   const [code, setCode] = useState('');
-  const { remainingSeconds, restart } = useCountdown(RESEND_DELAY_SECONDS);
+  const { remainingSeconds, restartCountdown } = useCountdown(RESEND_DELAY_SECONDS);
   const codeRequest = useRequestCode();
   const verification = useVerifyCode();
   const { error } = verification;
@@ -49,7 +49,7 @@ export function CodeEntryScreen({ navigation, route }) {
   function resendCode() {
     codeRequest.submit(phone, {
       onSuccess() {
-        restart();
+        restartCountdown();
         setCode('');
         verification.reset();
         showToast({ title: 'New code sent' });

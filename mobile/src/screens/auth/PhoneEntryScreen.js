@@ -13,6 +13,7 @@ import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { useSupplier } from '../../context/SupplierContext';
 import { useRequestCode, useSession } from '../../services/session';
+import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/tokens';
 import { getErrorMessage } from '../../utils/errorMessages';
 
@@ -53,7 +54,7 @@ export function PhoneEntryScreen({ navigation }) {
           <AppText role="heading" variant="display">
             Fullflame
           </AppText>
-          <SecondaryText variant="input" style={styles.tagline}>
+          <SecondaryText variant="input" style={layout.centeredText}>
             Gas from {supplierName}, to your door.
           </SecondaryText>
         </View>
@@ -79,5 +80,4 @@ export function PhoneEntryScreen({ navigation }) {
 const styles = StyleSheet.create({
   brand: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
   logo: { width: 96, height: 96 },
-  tagline: { textAlign: 'center' },
 });

@@ -14,7 +14,7 @@ export function CustomerHomeScreen() {
   const { supplierName } = useSupplier();
   const { data: account } = useAccount();
   const bookingsQuery = useActiveBookings();
-  // Kept current from here, so that New booking opens without waiting.
+  // Subscribing keeps both queries fresh, so that New booking renders from the cache.
   useProducts();
   useAddressList();
 

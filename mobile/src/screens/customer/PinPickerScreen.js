@@ -26,7 +26,7 @@ export function PinPickerScreen({ navigation, route }) {
   const { MapView } = useAdapters();
   const { mapCenter } = useSupplier();
   const { data: addresses } = useAddressList();
-  const map = useRef(null);
+  const mapRef = useRef(null);
   const [pin, setPin] = useState(route.params.pin);
   const [initialRegion] = useState(() => getInitialRegion({ pin, addresses, mapCenter }));
   const [settledRegion, setSettledRegion] = useState(initialRegion);
@@ -35,7 +35,7 @@ export function PinPickerScreen({ navigation, route }) {
 
   const { status, startLocating, cancelLocating } = useCurrentLocation((fix) => {
     setPin(fix);
-    map.current.animateToRegion(getPinRegion(fix));
+    mapRef.current.animateToRegion(getPinRegion(fix));
   });
 
   function handleRegionChangeStart(region, { isGesture }) {
@@ -75,7 +75,7 @@ export function PinPickerScreen({ navigation, route }) {
       }
     >
       <MapView
-        ref={map}
+        ref={mapRef}
         testID="pin-picker-map"
         style={layout.fill}
         initialRegion={initialRegion}
@@ -84,7 +84,7 @@ export function PinPickerScreen({ navigation, route }) {
         onRegionChangeComplete={handleRegionChangeComplete}
       />
       <CenterPin isSet={canConfirm} />
-      {/* Notices float over the map, so that it never resizes under the pin. */}
+      {/* Notices overlay the map, so that it never resizes under the pin. */}
       <View style={styles.overlay}>
         {status === 'idle' && pin && !pin.accuracy && settledRegion.latitudeDelta > MAX_PRECISE_SPAN ? (
           <Notice tone="info" message="Zoom in to put the pin on your door." />
