@@ -60,6 +60,16 @@ test('Booking detail shows the listed booking with one Retry when its timeline f
   await expect(app.getByRole('listitem')).toHaveText([/^Requested/]);
 });
 
+test('an overdue booking is shown as due today', async ({ stack, customer, openApp }) => {
+  const driver = await stack.createDriver();
+  const booking = await stack.createBooking({ customer, driver, status: 'out_for_delivery' });
+  await stack.clock.startAt('2027-01-09T10:00:00+05:30');
+  const app = await openApp(customer, { previewOptions: { push: 'denied' } });
+  await expect(getBookingCard(app, booking)).toContainText('Today · delayed from Thu, 7 Jan');
+  await openBooking(app, booking);
+  await expect(app.getText('Today · delayed from Thu, 7 Jan')).toBeVisible();
+});
+
 test('History loads 20 bookings at a time, newest first', async ({ stack, customer, openApp }) => {
   const bookings = [];
   for (let count = 0; count < 22; count += 1) {

@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-import { useSupplier } from '../../context/SupplierContext';
 import { useOpenBooking } from '../../hooks/useOpenBooking';
 import { layout } from '../../styles/layout';
 import { colors } from '../../styles/tokens';
@@ -8,11 +7,11 @@ import { formatItems } from '../../utils/products';
 import { AppText } from '../base/AppText';
 import { Card } from '../base/Card';
 import { IconText } from '../base/IconText';
+import { BookingDate } from './BookingDate';
 import { BookingProgress } from './BookingProgress';
 import { StatusTag } from './StatusTag';
 
 export function BookingCard({ booking, showsProgress = false }) {
-  const { formatRelativeDate } = useSupplier();
   const openBooking = useOpenBooking();
   const { label, area } = booking.addressSnapshot;
   return (
@@ -29,7 +28,7 @@ export function BookingCard({ booking, showsProgress = false }) {
         <IconText icon={getLabelIcon(label)}>
           {label} · {area}
         </IconText>
-        <IconText icon="calendar-outline">{formatRelativeDate(booking.scheduledDate)}</IconText>
+        <BookingDate booking={booking} />
       </View>
     </Card>
   );

@@ -1,14 +1,12 @@
 import { View } from 'react-native';
-import { useSupplier } from '../../context/SupplierContext';
 import { layout } from '../../styles/layout';
-import { IconText } from '../base/IconText';
+import { BookingDate } from './BookingDate';
 import { StatusTag } from './StatusTag';
 
 export function BookingStatusRow({ booking }) {
-  const { formatRelativeDate } = useSupplier();
   return (
     <View style={layout.spreadRow}>
-      <IconText icon="calendar-outline">{formatRelativeDate(booking.scheduledDate)}</IconText>
+      <BookingDate booking={booking} />
       <StatusTag status={booking.status} />
     </View>
   );
