@@ -20,6 +20,8 @@ export function AddressChoices({ label, addresses, selectedId, isSearchable = tr
   const selectedAddress = addresses.find(({ id }) => id === selectedId);
   const rows = matches.slice(0, rowCount);
   if (selectedAddress && !rows.includes(selectedAddress)) rows.push(selectedAddress);
+  // Revealing a row that is taller than the viewport scrolls to its end, and the first row starts on screen.
+  const revealedAddress = searchText || selectedAddress === rows[0] ? null : selectedAddress;
 
   return (
     <>
@@ -27,7 +29,7 @@ export function AddressChoices({ label, addresses, selectedId, isSearchable = tr
       {matches.length === 0 && <SecondaryText>No address matches your search.</SecondaryText>}
       <View role="radiogroup" aria-label={label} style={layout.stack}>
         {rows.map((address) => (
-          <FieldFrame key={address.id} isRevealed={address === selectedAddress && !searchText}>
+          <FieldFrame key={address.id} isRevealed={address === revealedAddress}>
             <RadioOption
               label={address.label}
               description={formatAddress(address)}

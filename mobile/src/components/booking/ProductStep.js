@@ -1,4 +1,5 @@
 import { MAX_ITEM_QUANTITY, MAX_TOTAL_QUANTITY, sumQuantities } from '@fullflame/domain';
+import { useWindowDimensions } from 'react-native';
 import { useSupplier } from '../../context/SupplierContext';
 import { formatProductName } from '../../utils/products';
 import { SecondaryText } from '../base/AppText';
@@ -8,8 +9,12 @@ import { EmptyState } from '../feedback/EmptyState';
 import { Stepper } from '../form/Stepper';
 import { CylinderGraphic } from './CylinderGraphic';
 
+// In a narrower window, the graphic would reduce a product's name to one word per line.
+const MIN_WINDOW_WIDTH_FOR_GRAPHIC = 360;
+
 export function ProductStep({ products, items, onQuantityChange }) {
   const { formatMoney } = useSupplier();
+  const showsGraphic = useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_GRAPHIC;
   if (products.length === 0) {
     return (
       <EmptyState icon="flame-outline" message="No cylinders are on sale right now.">
@@ -26,7 +31,7 @@ export function ProductStep({ products, items, onQuantityChange }) {
         return (
           <Card key={product.id} isHighlighted={qty > 0}>
             <Stepper
-              graphic={<CylinderGraphic sizeKg={product.sizeKg} isSelected={qty > 0} />}
+              graphic={showsGraphic && <CylinderGraphic sizeKg={product.sizeKg} isSelected={qty > 0} />}
               label={formatProductName(product)}
               hint={formatMoney(product.unitPrice)}
               value={qty}
