@@ -1,6 +1,7 @@
 import { expect, test } from './support/fixtures.js';
 import { waitForDeviceToken } from './support/flows.js';
 import { holdRequests } from './support/network.js';
+import { disableToastTimeout } from './customer/disableToastTimeout.js';
 import { scrollToRow } from './customer/scrollToRow.js';
 
 const getUnreadCount = async (user) => (await user.api.get('/notifications')).body.unreadCount;
@@ -53,10 +54,9 @@ test('a push shows as a toast that opens its booking', async ({ stack, openApp }
   const booking = await stack.createBooking({ customer });
   const app = await openApp(customer);
   await waitForDeviceToken(stack, customer);
-  await Promise.all([
-    app.toast.filter({ hasText: 'Booking confirmed' }).click(),
-    stack.office.updateBooking(booking, { status: 'confirmed' }),
-  ]);
+  await disableToastTimeout(app);
+  await stack.office.updateBooking(booking, { status: 'confirmed' });
+  await app.toast.filter({ hasText: 'Booking confirmed' }).click();
   await expect(app.getByRole('heading', booking.number)).toBeVisible();
   await expect.poll(() => getUnreadCount(customer)).toBe(0);
 });

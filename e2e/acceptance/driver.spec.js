@@ -1,5 +1,6 @@
 import { expect, test } from '../support/fixtures.js';
 import { getBookingCard, openBooking, waitForDeviceToken } from '../support/flows.js';
+import { disableToastTimeout } from '../customer/disableToastTimeout.js';
 
 test('7. Assignment reaches driver', async ({ stack, openApp }) => {
   const driver = await stack.createDriver();
@@ -9,6 +10,7 @@ test('7. Assignment reaches driver', async ({ stack, openApp }) => {
   });
   const app = await openApp(driver);
   await waitForDeviceToken(stack, driver);
+  await disableToastTimeout(app);
   await stack.office.updateBooking(booking, { status: 'assigned', driver_id: driver.id, sequence: 1 });
 
   await expect(app.toast).toContainText(`New delivery${booking.number} in Ballygunge`);
@@ -24,6 +26,7 @@ test('8. Driver completes', async ({ stack, openApp }) => {
   const customerApp = await openApp(customer);
   await openBooking(customerApp, booking);
   await waitForDeviceToken(stack, customer);
+  await disableToastTimeout(customerApp);
 
   const driverApp = await openApp(driver);
   await openBooking(driverApp, booking);

@@ -1,6 +1,8 @@
+import { createLongestRecords } from '../accessibility/longestRecords.js';
 import { chooseRefills, openReview } from '../support/flows.js';
 import { disableLiveUpdates, dropReplies, holdRequests } from '../support/network.js';
 import { expect, test } from './bookingFixtures.js';
+import { disableToastTimeout } from './disableToastTimeout.js';
 
 const CREATE_REQUEST = /^POST \/bookings$/;
 
@@ -159,9 +161,24 @@ test('Retry after a lost reply books once, even if the order was edited', async 
   await app.pressButton('Back');
 
   await confirmWithLostReply();
+  await disableToastTimeout(app);
   await app.getField('Note (optional)').fill('Ring twice');
   await app.pressButton('Retry');
   await expect(app.getByRole('heading', 'B-000002')).toBeVisible();
   await expect(app.getText('Your first try was booked')).toBeVisible();
   expect(await customer.listBookings()).toMatchObject([{ note: null }, { note: null }]);
+});
+
+test('at 320 wide, a long product name fits several words per line and a tall address shows its label', async ({
+  stack,
+  openApp,
+}) => {
+  const { customer, address } = await createLongestRecords(stack);
+  const app = await openApp(customer, { viewport: { width: 320, height: 568 } });
+  await app.pressButton('Book gas');
+  expect((await app.getText(/^New commercial/).boundingBox()).width).toBeGreaterThan(120);
+  await app.pressButton('Increase Refill 14.2 kg');
+  await app.pressButton('Continue');
+  await app.getButton('Continue').click({ trial: true });
+  await expect(app.getText(address.label)).toBeInViewport({ ratio: 1 });
 });

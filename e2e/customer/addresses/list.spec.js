@@ -1,5 +1,6 @@
 import { ADDRESS_INPUT, chooseRefills } from '../../support/flows.js';
 import { failRequests, holdRequests } from '../../support/network.js';
+import { disableToastTimeout } from '../disableToastTimeout.js';
 import {
   expect,
   expectCardOrder,
@@ -74,9 +75,11 @@ test('Set as default reports a failure, and disables the other cards’ buttons 
 }) => {
   for (const label of ['Home', 'Work', 'Shop']) await customer.addAddress({ label });
   const app = await openAddressList();
+  await disableToastTimeout(app);
   const endFailure = await failRequests(app, /^PATCH/);
   await app.pressButton('Set as default: Shop');
   await expect(app.toast).toContainText(UNREACHABLE_TEXT);
+  await app.toast.click();
   await expectCardOrder(app, ['Home', 'Work', 'Shop']);
   endFailure();
 
@@ -115,8 +118,10 @@ test('a long list scrolls to the card that changed, can be searched, and refuses
   await app.pressButton('Clear search');
   await expect(getAddressCard(app, 'Home')).toBeInViewport();
 
+  await disableToastTimeout(app);
   await app.pressButton('Add address');
   await expect(app.toast).toContainText('You can save up to 100 addresses. Delete one to add another.');
+  await app.toast.click();
   await app.pressButton('Delete Home');
   await expect(app.sheet.getByRole('radio')).toHaveCount(5);
   await app.pressButton('Delete address');

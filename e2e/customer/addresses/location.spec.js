@@ -1,4 +1,5 @@
 import { ADDRESS_INPUT, openBooking } from '../../support/flows.js';
+import { disableToastTimeout } from '../disableToastTimeout.js';
 import {
   expect,
   expectFieldValues,
@@ -71,8 +72,10 @@ test('denied, blocked and disabled location each have a message, and manual entr
     await expect(app.getText(message)).toBeInViewport();
     await expect(app.getButton('Open Settings')).toBeVisible({ visible: status === 'blocked' });
     if (status === 'blocked') {
+      await disableToastTimeout(app);
       await app.pressButton('Open Settings');
       await expect(app.toast).toContainText('this opens Settings');
+      await app.toast.click();
     }
     await app.fillFields(ADDRESS_INPUT);
     await saveAndReturn(app);
