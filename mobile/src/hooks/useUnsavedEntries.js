@@ -5,7 +5,7 @@ import { buildBookingQuery } from '../services/bookings';
 import { getEntryStatus, isEntryObsolete } from '../utils/entryStatus';
 
 /**
- * The drafts of `useEntryForm` that the driver must still retry or, if `isStale`, report to the office. Each is
+ * The drafts of `useEntryDraft` that the driver must still retry or, if `isStale`, report to the office. Each is
  * compared with its own booking, which may be in no loaded list. Obsolete drafts are erased.
  */
 export function useUnsavedEntries() {

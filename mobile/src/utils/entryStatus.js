@@ -14,17 +14,24 @@ function isDeliveryRecorded(body, { paymentMode, collectedAmount, emptiesCollect
   );
 }
 
-/** `saved` if the booking shows the submitted `body`, `stale` if it cannot take the entry, otherwise `open`. */
-export function getEntryStatus({ booking, outcome, body }, latestBooking) {
-  if (latestBooking === null) return 'stale';
-  if (!outcome) {
-    const newNotes = latestBooking?.notes.slice(booking.notes.length);
-    return newNotes?.some((note) => note.text === body?.text) ? 'saved' : 'open';
-  }
-  const recordedOutcome = latestBooking?.events[booking.events.length]?.to;
-  if (!recordedOutcome) return 'open';
-  if (!body || recordedOutcome !== outcome) return 'stale';
+function getNoteStatus({ booking, body }, latestBooking) {
+  const newNotes = latestBooking.notes.slice(booking.notes.length);
+  return newNotes.some((note) => note.text === body?.text) ? 'saved' : 'open';
+}
+
+function getOutcomeStatus({ booking, outcome, body }, latestBooking) {
+  // The first status change since the form was opened ends its delivery attempt.
+  const nextEvent = latestBooking.events[booking.events.length];
+  if (!nextEvent) return 'open';
+  if (!body || nextEvent.to !== outcome) return 'stale';
   return outcome === 'failed' || isDeliveryRecorded(body, latestBooking) ? 'saved' : 'stale';
+}
+
+/** `saved` if the booking shows the submitted `body`, `stale` if it cannot accept the entry, otherwise `open`. */
+export function getEntryStatus(entry, latestBooking) {
+  if (latestBooking === undefined) return 'open';
+  if (latestBooking === null) return 'stale';
+  return entry.outcome ? getOutcomeStatus(entry, latestBooking) : getNoteStatus(entry, latestBooking);
 }
 
 /** Whether the entry holds nothing that the driver must still send or report to the office. */

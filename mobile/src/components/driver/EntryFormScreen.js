@@ -11,8 +11,8 @@ import { Screen } from '../layout/Screen';
 import { ScrollBody } from '../layout/ScrollBody';
 
 /** The frame of a `useEntryForm` form. */
-export function EntryFormScreen({ title, entry, submitLabel, onSubmit, children }) {
-  const { booking, write, staleMessage, isUnconfirmed, discardEntry } = entry;
+export function EntryFormScreen({ title, entryForm, submitLabel, onSubmit, children }) {
+  const { booking, write, staleMessage, isUnconfirmed, discardEntry } = entryForm;
   const [isDiscarding, setIsDiscarding] = useState(false);
   const discardButton = <CompactButton label="Discard entry" onPress={() => setIsDiscarding(true)} />;
 

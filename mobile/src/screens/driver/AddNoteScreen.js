@@ -5,17 +5,17 @@ import { TextField } from '../../components/form/TextField';
 import { useEntryForm } from '../../hooks/useEntryForm';
 
 export function AddNoteScreen() {
-  const entry = useEntryForm({
+  const entryForm = useEntryForm({
     schema: deliveryNoteSchema,
     defaultValues: { text: '', customerVisible: false },
     successMessage: 'Note added',
   });
-  const { form, submitEntry } = entry;
+  const { form, submitEntry } = entryForm;
 
   return (
     <EntryFormScreen
       title="Add note"
-      entry={entry}
+      entryForm={entryForm}
       submitLabel="Save note"
       onSubmit={form.handleSubmit(submitEntry)}
     >

@@ -10,13 +10,13 @@ export function CompleteDeliveryScreen({ navigation, route }) {
   const { booking } = route.params;
   const { fractionDigits } = useSupplier();
   const [transitionToConfirm, setTransitionToConfirm] = useState(null);
-  const entry = useEntryForm({
+  const entryForm = useEntryForm({
     outcome: 'delivered',
     schema: createCompletionSchema(booking, fractionDigits),
     defaultValues: getCompletionFormValues(booking),
     successMessage: `${booking.number} delivered`,
   });
-  const { form, submitEntry } = entry;
+  const { form, submitEntry } = entryForm;
   const closeSheet = () => setTransitionToConfirm(null);
 
   const checkAndSubmit = form.handleSubmit((transition) => {
@@ -31,7 +31,12 @@ export function CompleteDeliveryScreen({ navigation, route }) {
   }
 
   return (
-    <EntryFormScreen title="Complete delivery" entry={entry} submitLabel="Submit" onSubmit={checkAndSubmit}>
+    <EntryFormScreen
+      title="Complete delivery"
+      entryForm={entryForm}
+      submitLabel="Submit"
+      onSubmit={checkAndSubmit}
+    >
       <CompletionFields form={form} booking={booking} onReportFailure={openFailureForm} />
       {transitionToConfirm && (
         <CompletionCheckSheet

@@ -8,13 +8,13 @@ import { FAIL_REASON_LABELS } from '../../config/labels';
 import { useEntryForm } from '../../hooks/useEntryForm';
 
 export function FailedDeliveryScreen({ route }) {
-  const entry = useEntryForm({
+  const entryForm = useEntryForm({
     outcome: 'failed',
     schema: failedTransitionSchema,
     defaultValues: { to: 'failed', failReason: null, note: '' },
     successMessage: `${route.params.booking.number} marked as failed`,
   });
-  const { form, submitEntry } = entry;
+  const { form, submitEntry } = entryForm;
   const failReason = useWatch({ control: form.control, name: 'failReason' });
   // The reason decides whether the note is required, and the form revalidates only the field that changed.
   useEffect(() => {
@@ -24,7 +24,7 @@ export function FailedDeliveryScreen({ route }) {
   return (
     <EntryFormScreen
       title="Failed delivery"
-      entry={entry}
+      entryForm={entryForm}
       submitLabel="Submit"
       onSubmit={form.handleSubmit(submitEntry)}
     >
