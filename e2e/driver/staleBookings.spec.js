@@ -2,6 +2,7 @@ import { openBooking } from '../support/flows.js';
 import { disableLiveUpdates, failRequests, holdRequests } from '../support/network.js';
 import { expect, test } from './driverFixtures.js';
 import {
+  DAY_REQUEST,
   expectNoDrafts,
   expectRows,
   openCompletionForm,
@@ -104,4 +105,27 @@ test('unrecorded cash outlives a later failure of its stop, and a month', async 
   await app.restartApp();
   await expectRows(app, ['Failed · 1', stop]);
   await expect(app.getText(UNRECORDED_CASH_TEXT)).toBeVisible();
+});
+
+test('a slow read from before a start does not undo it on screen', async ({
+  openApp,
+  driver,
+  createStop,
+}) => {
+  const stop = await createStop('assigned');
+  const { body: assignedBooking } = await driver.api.get(`/bookings/${stop.id}`);
+  const app = await openApp(driver, { beforeLoad: disableLiveUpdates });
+  const pendingReads = [];
+  await app.page.route(`**/bookings/${stop.id}`, (route) => pendingReads.push(route));
+  await openBooking(app, stop);
+  await expect.poll(() => pendingReads.length).toBe(1);
+  await failRequests(app, DAY_REQUEST);
+  await app.pressButton('Start delivery');
+  await expect(app.getButton('Mark delivered')).toBeVisible();
+
+  await pendingReads[0].fulfill({ response: await pendingReads[0].fetch(), json: assignedBooking });
+  await expect.poll(() => pendingReads.length).toBe(2);
+  await pendingReads[1].abort();
+  await expect(app.getText('Couldn’t refresh')).toBeVisible();
+  await expect(app.getButton('Mark delivered')).toBeVisible();
 });

@@ -68,6 +68,16 @@ test('a secure-store read that throws leads to sign-in', async () => {
   await expectSignedOut();
 });
 
+test('a failed read of the stored role leaves no data for the next user', async () => {
+  await signIn(customer);
+  const readItem = AsyncStorage.getItem.getMockImplementation();
+  await AsyncStorage.getItem.withImplementation(
+    (key) => (key === 'session-role' ? Promise.reject(new Error('Disk I/O error')) : readItem(key)),
+    () => relaunchApp(customer),
+  );
+  await expectSignedOut();
+});
+
 test('the code input offers SMS autofill, and a pasted code replaces typed digits', async () => {
   await requestCode(customer);
   const input = screen.getByLabelText('Sign-in code');

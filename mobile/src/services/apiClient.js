@@ -38,10 +38,9 @@ export function createApiClient({ apiUrl, getToken, onUnauthenticated }) {
       return response.data;
     },
     ({ response }) => {
+      if (!response || !isCurrentSignIn(response.config)) throw new RequestError();
       const error = new RequestError(response);
-      if (response?.status === 401 && !error.isRetryable && isCurrentSignIn(response.config)) {
-        onUnauthenticated(error.code);
-      }
+      if (response.status === 401 && !error.isRetryable) onUnauthenticated(error.code);
       throw error;
     },
   );

@@ -5,7 +5,7 @@ import { createApiClient } from './apiClient';
 import { createDraftStore } from './draftStore';
 import { createInvalidator } from './invalidation';
 import { createLiveConnection } from './liveConnection';
-import { createPersistOptions, createQueryClient } from './queryCache';
+import { createPersistOptions, createQueryClient, removeUserQueries } from './queryCache';
 import { createSessionStore } from './sessionStore';
 
 /** Creates and connects the app's long-lived objects. */
@@ -17,7 +17,7 @@ export function createServices(apiUrl, adapters) {
   const persistOptions = createPersistOptions(queryClient, storage);
 
   async function clearUserData() {
-    queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'config' });
+    removeUserQueries(queryClient);
     draftStore.resetDrafts();
     hideToast();
     await Promise.all((await storage.getAllKeys()).map((key) => storage.removeItem(key)));

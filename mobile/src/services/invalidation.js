@@ -11,7 +11,8 @@ export function createInvalidator(queryClient) {
     const queryKey = [resource];
     // A request in flight may predate the change. It is awaited, not cancelled, so that a slow connection
     // still shows results while changes keep arriving.
-    await queryClient.refetchQueries({ queryKey, fetchStatus: 'fetching' }, { cancelRefetch: false });
+    const fetchingQueries = queryClient.getQueryCache().findAll({ queryKey, fetchStatus: 'fetching' });
+    await Promise.allSettled(fetchingQueries.map((query) => query.promise));
     await queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
   }
 

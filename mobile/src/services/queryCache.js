@@ -7,6 +7,7 @@ import { queryKeys } from './queryKeys';
 const CACHE_VERSION = '1';
 const ERROR_REFETCH_INTERVAL_MS = 15_000;
 const MAX_PERSISTED_PAGES = 3;
+const MAX_PERSISTED_DETAILS = 30;
 const MAX_AGE_MS_BY_KIND = { detail: 2 * DAY_MS, summary: 30 * DAY_MS };
 
 export function createQueryClient() {
@@ -25,6 +26,11 @@ export function createQueryClient() {
   });
 }
 
+/** Removes every query except the supplier's public settings. */
+export function removeUserQueries(queryClient) {
+  queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'config' });
+}
+
 /** Keeps the cache small: Android cannot read an AsyncStorage value above 2 MB. */
 function shouldPersistQuery({ queryKey, state }, today) {
   const [, kind, date] = queryKey;
@@ -34,13 +40,28 @@ function shouldPersistQuery({ queryKey, state }, today) {
   return Date.now() - state.dataUpdatedAt < (MAX_AGE_MS_BY_KIND[kind] ?? Infinity);
 }
 
+/** Keeps only the latest booking details. A driver opens one for each stop, and the stop lists hold the same fields. */
+function serializeClient({ clientState, ...metadata }) {
+  const excessDetails = clientState.queries
+    .filter(({ queryKey: [, kind] }) => kind === 'detail')
+    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+    .slice(MAX_PERSISTED_DETAILS);
+  const queries = clientState.queries.filter((query) => !excessDetails.includes(query));
+  return JSON.stringify({ ...metadata, clientState: { ...clientState, queries } });
+}
+
 export function truncatePages({ pages, pageParams }, pageCount) {
   return { pages: pages.slice(0, pageCount), pageParams: pageParams.slice(0, pageCount) };
 }
 
 export function createPersistOptions(queryClient, storage) {
   return {
-    persister: createAsyncStoragePersister({ storage, key: 'query-cache', throttleTime: 500 }),
+    persister: createAsyncStoragePersister({
+      storage,
+      key: 'query-cache',
+      throttleTime: 500,
+      serialize: serializeClient,
+    }),
     buster: CACHE_VERSION,
     maxAge: Infinity,
     dehydrateOptions: {

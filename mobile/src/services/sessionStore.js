@@ -18,11 +18,11 @@ export function createSessionStore({ secureStore, storage, clearUserData }) {
   }
 
   async function restoreSession() {
+    // A read can throw, as when the keystore entry can no longer be decrypted.
     const [storedToken, role] = await Promise.all([
-      // The read throws when the keystore entry can no longer be decrypted.
-      secureStore.getItemAsync(TOKEN_KEY).catch(() => null),
+      secureStore.getItemAsync(TOKEN_KEY),
       storage.getItem(ROLE_KEY),
-    ]);
+    ]).catch(() => []);
     // On iOS the token survives a reinstall; the role does not.
     if (!storedToken || !role) return endSession();
     token = storedToken;

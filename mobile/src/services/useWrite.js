@@ -9,13 +9,17 @@ import { useIsOnline } from './deviceState';
  * running. `resources` are refetched after a failure too: the write may have been saved, or refused as stale.
  */
 export function useWrite({ send, resources = [], onSuccess, onError }) {
-  const { apiClient, invalidateResources } = useServices();
+  const { apiClient, invalidateResources, queryClient } = useServices();
   const isOnline = useIsOnline();
   // `isPending` changes only with the next render, which a fast second tap can precede.
   const isRunning = useRef(false);
   const { mutate, isPending, error, variables, reset } = useMutation({
     mutationFn: (input) => send(apiClient, input),
-    onSuccess,
+    async onSuccess(reply, input) {
+      // A read in flight may predate the write, and its reply would overwrite what `onSuccess` caches.
+      await Promise.all(resources.map((resource) => queryClient.cancelQueries({ queryKey: [resource] })));
+      await onSuccess?.(reply, input);
+    },
     onError,
     onSettled() {
       isRunning.current = false;
