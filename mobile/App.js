@@ -3,6 +3,7 @@ import { ThemeProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { OfflineAnnouncer } from './src/components/feedback/OfflineBanner';
 import { ToastHost } from './src/components/feedback/ToastHost';
+import { ErrorBoundary } from './src/components/layout/ErrorBoundary';
 import { StartupGate } from './src/components/layout/StartupGate';
 import { ServicesProvider } from './src/context/ServicesContext';
 import { SupplierProvider } from './src/context/SupplierProvider';
@@ -18,7 +19,9 @@ export function App({ apiUrl, adapters }) {
         <ServicesProvider apiUrl={apiUrl} adapters={adapters}>
           <StartupGate>
             <SupplierProvider>
-              <RootStack />
+              <ErrorBoundary>
+                <RootStack />
+              </ErrorBoundary>
             </SupplierProvider>
             <ToastHost />
             <OfflineAnnouncer />

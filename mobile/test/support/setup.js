@@ -1,4 +1,4 @@
-import { format } from 'node:util';
+import { consoleMessages } from './consoleMessages';
 import { resetNativeModules } from './nativeModules';
 import { API_URL, installNetwork, network, resetNetwork } from './network';
 import { NOW } from './records';
@@ -23,11 +23,6 @@ for (const name of [
   delete Intl[name];
 }
 delete Intl.NumberFormat.prototype.formatToParts;
-
-const consoleMessages = [];
-for (const level of ['error', 'warn']) {
-  jest.spyOn(console, level).mockImplementation((...values) => consoleMessages.push(format(...values)));
-}
 
 beforeEach(() => {
   // Waits and timeouts count simulated time, so the machine's speed changes no result.
