@@ -93,3 +93,19 @@ test('when the refetch after a saved delivery fails, the list and the counts say
   await app.selectTab('Deliveries');
   await expectRows(app, ['Delivered · 1', stop]);
 });
+
+test('a failed load of the driver’s details offers Retry and a call to the office', async ({
+  openApp,
+  driver,
+}) => {
+  const app = await openApp(driver, { beforeLoad: disableLiveUpdates });
+  const restoreRequests = await failRequests(app, /^GET \/me$/);
+  await app.selectTab('Profile');
+  await expect(app.getText(/couldn’t reach the supplier/)).toBeVisible();
+  await expect(app.getButton('Call the office')).toBeVisible();
+
+  restoreRequests();
+  await app.pressButton('Retry');
+  await expect(app.getText(driver.name)).toBeVisible();
+  await expect(app.getValue('Employee code', 'D-014')).toBeVisible();
+});

@@ -8,17 +8,24 @@ import { createCurrency } from '../utils/money';
 import { SupplierContext } from './SupplierContext';
 
 function createSupplier(config, today) {
+  const getDateTime = (instant) => getSupplierDateTime(instant, config.utcOffsetMinutes);
+
+  /** "14:05" for today, otherwise "Thu, 7 Jan, 14:05". */
+  function formatInstant(instant) {
+    const { date, time } = getDateTime(instant);
+    return date === today ? time : `${formatDate(date, today)}, ${time}`;
+  }
+
   return {
     ...config,
     ...createCurrency(config),
     today,
     formatDate: (date) => formatDate(date, today),
     formatRelativeDate: (date) => formatRelativeDate(date, today),
-    /** "14:05" for today, otherwise "Thu, 7 Jan, 14:05". */
-    formatInstant(instant) {
-      const { date, time } = getSupplierDateTime(instant, config.utcOffsetMinutes);
-      return date === today ? time : `${formatDate(date, today)}, ${time}`;
-    },
+    formatInstant,
+    // A query's `dataUpdatedAt` is a reading of the phone's clock, which may be wrong.
+    formatUpdateTime: (dataUpdatedAt) => formatInstant(dataUpdatedAt + config.clockOffsetMs),
+    isUpdatedToday: (dataUpdatedAt) => getDateTime(dataUpdatedAt + config.clockOffsetMs).date === today,
   };
 }
 

@@ -1,20 +1,39 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useServices } from '../context/ServicesContext';
+import { useSupplier } from '../context/SupplierContext';
+import { shiftDate } from '../utils/dates';
 import { playErrorHaptic, playSuccessHaptic } from '../utils/haptics';
 import { useListQuery } from './listQueries';
 import { queryKeys } from './queryKeys';
 import { useKeyedWrite } from './useWrite';
 
-export function useStops(date) {
-  return useListQuery(queryKeys.stops(date), '/driver/deliveries', { date });
+export function useStops(date, queryOptions) {
+  return useListQuery(queryKeys.stops(date), '/driver/deliveries', { date }, queryOptions);
 }
 
-export function useDaySummary(date) {
+export function useDaySummary(date, queryOptions) {
   const { apiClient } = useServices();
   return useQuery({
     queryKey: queryKeys.summary(date),
     queryFn: () => apiClient.get('/driver/summary', { params: { date } }),
+    ...queryOptions,
   });
+}
+
+/** Loads yesterday's final figures once a day, so that the driver can settle them offline. */
+export function useYesterdayPrefetch() {
+  const { today, isUpdatedToday } = useSupplier();
+  const yesterday = shiftDate(today, -1);
+  const queryOptions = { enabled: ({ state }) => !isUpdatedToday(state.dataUpdatedAt) };
+  useStops(yesterday, queryOptions);
+  useDaySummary(yesterday, queryOptions);
+}
+
+/** Only the stop list has the `overdue` field. */
+export function useIsOverdue(bookingId) {
+  const { today } = useSupplier();
+  const { data: stops = [] } = useStops(today, { refetchOnMount: false });
+  return stops.some(({ id, overdue }) => id === bookingId && overdue);
 }
 
 /** The cached summary with the latest date before `date`, as `{ data, dataUpdatedAt }`. */

@@ -2,9 +2,13 @@ import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useServices } from '../context/ServicesContext';
 
 /** A query whose data is the reply's `items`. */
-export function useListQuery(queryKey, path, params) {
+export function useListQuery(queryKey, path, params, queryOptions) {
   const { apiClient } = useServices();
-  return useQuery({ queryKey, queryFn: async () => (await apiClient.get(path, { params })).items });
+  return useQuery({
+    queryKey,
+    queryFn: async () => (await apiClient.get(path, { params })).items,
+    ...queryOptions,
+  });
 }
 
 export function flattenPages({ pages }) {

@@ -4,9 +4,10 @@ import { useSupplier } from '../../context/SupplierContext';
 import { layout } from '../../styles/layout';
 import { radii, spacing, tones } from '../../styles/tokens';
 import { describeDayProgress } from '../../utils/driverDay';
-import { AppText, SecondaryText } from '../base/AppText';
+import { AppText } from '../base/AppText';
 import { Card } from '../base/Card';
 import { Touchable } from '../base/Touchable';
+import { UpdateTime } from '../feedback/UpdateTime';
 import { ProgressRing } from './ProgressRing';
 
 const COUNTS = [
@@ -15,10 +16,9 @@ const COUNTS = [
   { label: 'Failed', field: 'failedCount', tone: 'danger', dayStatus: 'failed' },
 ];
 
-/** `updatedAt` is a reading of the phone's clock, which may be wrong. */
-export function DayCountsCard({ summary, updatedAt }) {
+export function DayCountsCard({ summary, dataUpdatedAt }) {
   const navigation = useNavigation();
-  const { today, clockOffsetMs, formatRelativeDate, formatInstant } = useSupplier();
+  const { today, formatRelativeDate } = useSupplier();
   return (
     <Card title={formatRelativeDate(summary.date)}>
       <View style={styles.counts}>
@@ -43,7 +43,7 @@ export function DayCountsCard({ summary, updatedAt }) {
         <ProgressRing summary={summary} />
         <View style={layout.fill}>
           <AppText variant="strong">{describeDayProgress(summary)}</AppText>
-          <SecondaryText>Updated {formatInstant(updatedAt + clockOffsetMs)}</SecondaryText>
+          <UpdateTime dataUpdatedAt={dataUpdatedAt} />
         </View>
       </View>
     </Card>

@@ -58,7 +58,7 @@ export function DayFigures({ date, query, notices }) {
           {isOnline && <RetryButton isBusy={query.isFetching} />}
         </Notice>
       )}
-      <DayCountsCard summary={summary} updatedAt={dataUpdatedAt} />
+      <DayCountsCard summary={summary} dataUpdatedAt={dataUpdatedAt} />
       <RefreshErrorNotice query={query} />
       {notices}
       {summary.assignedCount > 0 && (

@@ -12,6 +12,7 @@ import { Icon } from '../base/Icon';
 import { IconText } from '../base/IconText';
 import { Tag } from '../base/Tag';
 import { IconTile, Tile } from '../base/Tile';
+import { OverdueTag } from './OverdueTag';
 
 function StopMarker({ stop: { dayStatus, sequence } }) {
   if (dayStatus === 'delivered') return <IconTile name="checkmark" tone="success" />;
@@ -50,7 +51,7 @@ export function StopCard({ stop }) {
         <IconText icon="flame-outline" color={colors.text}>
           {formatItems(stop.items)}
         </IconText>
-        {stop.overdue && <Tag label="Overdue" icon="time-outline" tone="danger" />}
+        {stop.overdue && <OverdueTag />}
         {isPartial && (
           <Tag
             label={`${getStopTotals(stop).cylindersDelivered} of ${sumQuantities(stop.items)} delivered`}

@@ -9,12 +9,12 @@ export function useHasRefreshError(query) {
 }
 
 export function RefreshErrorNotice({ query }) {
-  const { clockOffsetMs, formatInstant } = useSupplier();
+  const { formatUpdateTime } = useSupplier();
   if (!useHasRefreshError(query)) return null;
   return (
     <Notice
       title="Couldn’t refresh"
-      message={`This is how it stood at ${formatInstant(query.dataUpdatedAt + clockOffsetMs)}.`}
+      message={`This is how it stood at ${formatUpdateTime(query.dataUpdatedAt)}.`}
     >
       <RetryButton isBusy={query.isFetching} />
     </Notice>

@@ -8,12 +8,13 @@ import { StopCard } from '../../components/driver/StopCard';
 import { UnsavedEntryNotice } from '../../components/driver/UnsavedEntryNotice';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Notice } from '../../components/feedback/Notice';
+import { UpdateTime, useNeedsUpdateTime } from '../../components/feedback/UpdateTime';
 import { QueryList } from '../../components/layout/QueryList';
 import { Screen } from '../../components/layout/Screen';
 import { Toolbar } from '../../components/layout/Toolbar';
 import { useSupplier } from '../../context/SupplierContext';
 import { useUnsavedEntries } from '../../hooks/useUnsavedEntries';
-import { useDaySummary, useStops } from '../../services/deliveries';
+import { useDaySummary, useStops, useYesterdayPrefetch } from '../../services/deliveries';
 import { layout } from '../../styles/layout';
 import { describeReassignedStops, insertGroupHeadings } from '../../utils/driverDay';
 
@@ -26,8 +27,12 @@ export function DeliveriesScreen({ navigation, route: { params } }) {
   const { today } = useSupplier();
   const { date, dayStatus } = params?.selectedOn === today ? params : { date: today };
   const stopsQuery = useStops(date);
-  const summaryQuery = useDaySummary(date);
+  // A future day's summary lacks the stops that will be overdue by then, so it must not be cached as that day's counts.
+  const hasDayStarted = date <= today;
+  const summaryQuery = useDaySummary(date, { enabled: hasDayStarted });
+  const needsUpdateTime = useNeedsUpdateTime(stopsQuery);
   const unsavedEntries = useUnsavedEntries();
+  useYesterdayPrefetch();
 
   const selectDay = (selection) => navigation.setParams({ date, dayStatus, selectedOn: today, ...selection });
   const stops = stopsQuery.data?.filter((stop) => !dayStatus || stop.dayStatus === dayStatus) ?? [];
@@ -36,6 +41,7 @@ export function DeliveriesScreen({ navigation, route: { params } }) {
   const notices = unsavedEntries.map((entry) => <UnsavedEntryNotice key={entry.name} entry={entry} />);
   if (reassignedCount > 0)
     notices.push(<Notice key="reassigned" tone="info" message={describeReassignedStops(reassignedCount)} />);
+  if (needsUpdateTime) notices.push(<UpdateTime key="updateTime" dataUpdatedAt={stopsQuery.dataUpdatedAt} />);
 
   return (
     <Screen
@@ -62,7 +68,7 @@ export function DeliveriesScreen({ navigation, route: { params } }) {
       <QueryList
         key={`${date}:${dayStatus}`}
         query={stopsQuery}
-        relatedQueries={[summaryQuery]}
+        relatedQueries={hasDayStarted ? [summaryQuery] : []}
         rows={insertGroupHeadings(stops)}
         getItemType={getRowType}
         renderItem={renderRow}

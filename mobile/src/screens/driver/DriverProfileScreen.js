@@ -5,6 +5,7 @@ import { Card } from '../../components/base/Card';
 import { ListRow } from '../../components/base/ListRow';
 import { DayFigures } from '../../components/driver/DayFigures';
 import { UnsavedEntryNotice } from '../../components/driver/UnsavedEntryNotice';
+import { QueryFallback } from '../../components/feedback/QueryFallback';
 import { SegmentedControl } from '../../components/form/SegmentedControl';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
@@ -17,6 +18,15 @@ import { useDaySummary, useStops } from '../../services/deliveries';
 import { shiftDate } from '../../utils/dates';
 
 const DAY_LABELS = { today: 'Today', yesterday: 'Yesterday' };
+
+function EmployeeDetails({ account: { employeeCode, vehicleNumber } }) {
+  return (
+    <>
+      <ListRow icon="id-card-outline" label="Employee code" value={employeeCode ?? 'Not assigned'} />
+      <ListRow icon="car-outline" label="Vehicle number" value={vehicleNumber ?? 'Not assigned'} />
+    </>
+  );
+}
 
 export function DriverProfileScreen() {
   const { today } = useSupplier();
@@ -41,22 +51,11 @@ export function DriverProfileScreen() {
             <UnsavedEntryNotice key={entry.name} entry={entry} />
           ))}
         />
-        {account && (
-          <Card title="Your details">
-            <ListRow
-              icon="id-card-outline"
-              label="Employee code"
-              value={account.employeeCode ?? 'Not assigned'}
-            />
-            <ListRow
-              icon="car-outline"
-              label="Vehicle number"
-              value={account.vehicleNumber ?? 'Not assigned'}
-            />
-            <SecondaryText>The office changes your name, phone, code and vehicle.</SecondaryText>
-            <CallOfficeButton />
-          </Card>
-        )}
+        <Card title="Your details">
+          {account ? <EmployeeDetails account={account} /> : <QueryFallback query={accountQuery} />}
+          <SecondaryText>The office changes your name, phone, code and vehicle.</SecondaryText>
+          <CallOfficeButton />
+        </Card>
         <SignOutButton />
       </ScrollBody>
     </Screen>

@@ -3,6 +3,7 @@ import { AppText, SecondaryText } from '../../components/base/AppText';
 import { Card } from '../../components/base/Card';
 import { SettlementCard } from '../../components/driver/SettlementCard';
 import { EmptyState } from '../../components/feedback/EmptyState';
+import { UpdateTime, useNeedsUpdateTime } from '../../components/feedback/UpdateTime';
 import { QueryList } from '../../components/layout/QueryList';
 import { Screen } from '../../components/layout/Screen';
 import { PAYMENT_MODE_LABELS } from '../../config/labels';
@@ -50,6 +51,7 @@ export function SettlementScreen({ route }) {
   const { date } = route.params;
   const { formatRelativeDate } = useSupplier();
   const stopsQuery = useStops(date);
+  const needsUpdateTime = useNeedsUpdateTime(stopsQuery);
   const deliveredStops = stopsQuery.data?.filter((stop) => stop.dayStatus === 'delivered');
   return (
     <Screen title="To hand in">
@@ -59,7 +61,10 @@ export function SettlementScreen({ route }) {
         renderItem={renderStop}
         header={
           deliveredStops && (
-            <SettlementCard title={formatRelativeDate(date)} totals={sumStopTotals(deliveredStops)} />
+            <>
+              {needsUpdateTime && <UpdateTime dataUpdatedAt={stopsQuery.dataUpdatedAt} />}
+              <SettlementCard title={formatRelativeDate(date)} totals={sumStopTotals(deliveredStops)} />
+            </>
           )
         }
         emptyState={<EmptyState icon="wallet-outline" message="No delivered stops." />}

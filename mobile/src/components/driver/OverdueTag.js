@@ -1,0 +1,5 @@
+import { Tag } from '../base/Tag';
+
+export function OverdueTag() {
+  return <Tag label="Overdue" icon="time-outline" tone="danger" />;
+}
