@@ -4,7 +4,7 @@ import { useIsOnline } from '../../services/deviceState';
 import { spacing, tones } from '../../styles/tokens';
 import { IconText } from '../base/IconText';
 
-const OFFLINE_MESSAGE = 'You’re offline. Connect to save.';
+const OFFLINE_MESSAGE = 'You’re offline. Connect to continue.';
 
 /** Mounted once, whereas each screen in the stack has its own banner. */
 export function OfflineAnnouncer() {
