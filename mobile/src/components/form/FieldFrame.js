@@ -5,8 +5,11 @@ import { colors } from '../../styles/tokens';
 import { AppText, SecondaryText } from '../base/AppText';
 import { RevealContext } from '../layout/ScrollBody';
 
-/** A label above and an error or hint below a control. While `isRevealed`, all of it is kept on screen. */
-export function FieldFrame({ label, hint, errorMessage, isRevealed, children }) {
+/**
+ * A label above and an error or hint below a control. While `isRevealed`, all of it is kept on screen. If it does
+ * not fit, its `revealedEdge` is: by default the end, where a field has its input and error.
+ */
+export function FieldFrame({ label, hint, errorMessage, isRevealed, revealedEdge = 'end', children }) {
   const setRevealedView = useContext(RevealContext);
   const frameView = useRef(null);
   // A multiline input grows as its text does.
@@ -15,9 +18,9 @@ export function FieldFrame({ label, hint, errorMessage, isRevealed, children }) 
   useAnnouncement(isRevealed && errorMessage);
   useEffect(() => {
     if (!isRevealed) return undefined;
-    setRevealedView(frameView.current);
+    setRevealedView(frameView.current, revealedEdge);
     return () => setRevealedView(null);
-  }, [isRevealed, errorMessage, height, setRevealedView]);
+  }, [isRevealed, revealedEdge, errorMessage, height, setRevealedView]);
 
   return (
     <View
