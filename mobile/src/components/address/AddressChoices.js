@@ -20,8 +20,7 @@ export function AddressChoices({ label, addresses, selectedId, isSearchable = tr
   const selectedAddress = addresses.find(({ id }) => id === selectedId);
   const rows = matches.slice(0, rowCount);
   if (selectedAddress && !rows.includes(selectedAddress)) rows.push(selectedAddress);
-  // Revealing a row that is taller than the viewport scrolls to its end, and the first row starts on screen.
-  const revealedAddress = searchText || selectedAddress === rows[0] ? null : selectedAddress;
+  const revealedAddress = searchText ? null : selectedAddress;
 
   return (
     <>
@@ -29,7 +28,7 @@ export function AddressChoices({ label, addresses, selectedId, isSearchable = tr
       {matches.length === 0 && <SecondaryText>No address matches your search.</SecondaryText>}
       <View role="radiogroup" aria-label={label} style={layout.stack}>
         {rows.map((address) => (
-          <FieldFrame key={address.id} isRevealed={address === revealedAddress}>
+          <FieldFrame key={address.id} isRevealed={address === revealedAddress} revealedEdge="start">
             <RadioOption
               label={address.label}
               description={formatAddress(address)}

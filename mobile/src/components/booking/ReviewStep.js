@@ -11,7 +11,7 @@ export function ReviewStep({ order, changes, noteForm, onDateChange }) {
   return (
     <>
       {changes.length > 0 && (
-        <FieldFrame isRevealed>
+        <FieldFrame isRevealed revealedEdge="start">
           <Notice tone="danger" title="Check before you confirm" message={changes.join('\n')} />
         </FieldFrame>
       )}
