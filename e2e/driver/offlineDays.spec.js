@@ -59,5 +59,5 @@ test('lists that were cached before midnight show their age, and give today no c
   await expect(getBookingCard(app, stop)).toContainText('Overdue');
   await expect(app.getText(/^Updated/)).toBeHidden();
   await openBooking(app, stop);
-  await expect(app.getText('Overdue')).toBeVisible();
+  await expect(app.getText('Today · delayed from Wed, 10 Mar')).toBeVisible();
 });

@@ -29,13 +29,6 @@ export function useYesterdayPrefetch() {
   useDaySummary(yesterday, queryOptions);
 }
 
-/** Only the stop list has the `overdue` field. */
-export function useIsOverdue(bookingId) {
-  const { today } = useSupplier();
-  const { data: stops = [] } = useStops(today, { refetchOnMount: false });
-  return stops.some(({ id, overdue }) => id === bookingId && overdue);
-}
-
 /** The cached summary with the latest date before `date`, as `{ data, dataUpdatedAt }`. */
 export function useEarlierSummary(date) {
   return useQueryClient()

@@ -12,7 +12,6 @@ import { Icon } from '../base/Icon';
 import { IconText } from '../base/IconText';
 import { Tag } from '../base/Tag';
 import { IconTile, Tile } from '../base/Tile';
-import { OverdueTag } from './OverdueTag';
 
 function StopMarker({ stop: { dayStatus, sequence } }) {
   if (dayStatus === 'delivered') return <IconTile name="checkmark" tone="success" />;
@@ -51,7 +50,7 @@ export function StopCard({ stop }) {
         <IconText icon="flame-outline" color={colors.text}>
           {formatItems(stop.items)}
         </IconText>
-        {stop.overdue && <OverdueTag />}
+        {stop.overdue && <Tag label="Overdue" icon="time-outline" tone="danger" />}
         {isPartial && (
           <Tag
             label={`${getStopTotals(stop).cylindersDelivered} of ${sumQuantities(stop.items)} delivered`}

@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import { AddressSummary } from '../../components/address/AddressSummary';
 import { PinMap } from '../../components/address/PinMap';
 import { SecondaryText } from '../../components/base/AppText';
@@ -11,29 +10,21 @@ import { NoteList } from '../../components/booking/NoteList';
 import { OutcomeNotice } from '../../components/booking/OutcomeNotice';
 import { CallRow } from '../../components/driver/CallRow';
 import { DeliveryActions } from '../../components/driver/DeliveryActions';
-import { OverdueTag } from '../../components/driver/OverdueTag';
 import { UnsavedEntryNotice } from '../../components/driver/UnsavedEntryNotice';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Notice } from '../../components/feedback/Notice';
 import { QueryScreen } from '../../components/layout/QueryScreen';
 import { useUnsavedEntries } from '../../hooks/useUnsavedEntries';
 import { useBooking } from '../../services/bookings';
-import { useDeliveryWrite, useIsOverdue } from '../../services/deliveries';
-import { layout } from '../../styles/layout';
+import { useDeliveryWrite } from '../../services/deliveries';
 import { getPin } from '../../utils/addresses';
 import { openInMaps } from '../../utils/links';
 
 function DeliveryDetails({ booking, onAddNote }) {
   const { customer, addressSnapshot: address, note, notes } = booking;
-  const isOverdue = useIsOverdue(booking.id) && booking.allowedTransitions.length > 0;
   return (
     <>
       <BookingStatusRow booking={booking} />
-      {isOverdue && (
-        <View style={layout.row}>
-          <OverdueTag />
-        </View>
-      )}
       <OutcomeNotice booking={booking} />
       <Card>
         <CallRow label="Customer" name={customer.name} phone={customer.phone} />
