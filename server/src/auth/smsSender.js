@@ -3,14 +3,15 @@ import nodemailer from 'nodemailer';
 
 const SEND_TIMEOUT_MS = 8000;
 const LOOPBACK_HOST = /^(localhost|127(\.\d{1,3}){3}|\[::1\])$/i;
+const REMOTE_TLS_OPTIONS = { requireTLS: true, ignoreTLS: false, opportunisticTLS: false };
+// A local relay may take a password only over TLS, with a certificate that does not name the loopback address.
+const LOOPBACK_TLS_OPTIONS = { requireTLS: false, opportunisticTLS: true, 'tls.rejectUnauthorized': false };
 
 /** Options in the URL take precedence in nodemailer, so the ones that must hold are written into it. */
 export function buildTransportUrl(smtpUrl) {
   const url = new URL(smtpUrl);
-  const isLoopback = LOOPBACK_HOST.test(url.hostname);
-  url.searchParams.set('requireTLS', !isLoopback);
-  url.searchParams.set('ignoreTLS', isLoopback);
-  url.searchParams.set('opportunisticTLS', false);
+  const tlsOptions = LOOPBACK_HOST.test(url.hostname) ? LOOPBACK_TLS_OPTIONS : REMOTE_TLS_OPTIONS;
+  for (const [name, value] of Object.entries(tlsOptions)) url.searchParams.set(name, value);
   // The protocol log would contain codes and SMS_SUBJECT.
   url.searchParams.set('logger', false);
   return url.href;

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createHttpClient } from '../../../dev/testing/httpClient.js';
 import { connectLiveClient } from '../../../dev/testing/liveClient.js';
-import { readSignInCode, startScriptedSmtpServer } from './scriptedSmtpServer.js';
+import { readSignInCode, startScriptedSmtpServer } from '../support/scriptedSmtpServer.js';
 import { startProcessStack } from '../../../dev/testing/serverProcess.js';
 
 test('the log reports failures without any token, code or secret', async (context) => {

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
 import { waitUntil } from '../../../dev/testing/waitUntil.js';
-import { readSignInCode, startScriptedSmtpServer } from './scriptedSmtpServer.js';
+import { readSignInCode, startScriptedSmtpServer } from '../support/scriptedSmtpServer.js';
 import { startProcessStack } from '../../../dev/testing/serverProcess.js';
 
 const smtp = await startScriptedSmtpServer();

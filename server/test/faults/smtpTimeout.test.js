@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { waitUntil } from '../../../dev/testing/waitUntil.js';
 import { createSmsSender } from '../../src/auth/smsSender.js';
 import { parseConfigWith } from '../startup/environment.js';
-import { startScriptedSmtpServer } from './scriptedSmtpServer.js';
+import { startScriptedSmtpServer } from '../support/scriptedSmtpServer.js';
 
 test('a send fails before 10 s, and its message is not delivered when the gateway resumes', async (context) => {
   const smtp = await startScriptedSmtpServer();

@@ -3,6 +3,7 @@ import { after, test } from 'node:test';
 import nodemailer from 'nodemailer';
 import { startSmsGateway } from '../../../dev/fakes/smsGateway.js';
 import { buildTransportUrl, createSmsSender } from '../../src/auth/smsSender.js';
+import { readSignInCode, startScriptedSmtpServer } from '../support/scriptedSmtpServer.js';
 import { parseConfigWith } from './environment.js';
 
 const gateway = await startSmsGateway();
@@ -10,10 +11,10 @@ after(() => gateway.close());
 
 /** Creating a transport opens no connection. */
 function getTlsOptions(smtpUrl) {
-  const { requireTLS, ignoreTLS, opportunisticTLS } = nodemailer.createTransport(
+  const { requireTLS, ignoreTLS, opportunisticTLS, tls } = nodemailer.createTransport(
     buildTransportUrl(smtpUrl),
   ).options;
-  return { requireTLS, ignoreTLS, opportunisticTLS };
+  return { requireTLS, ignoreTLS, opportunisticTLS, tls };
 }
 
 async function sendCode(variables, carrier) {
@@ -22,7 +23,7 @@ async function sendCode(variables, carrier) {
   return gateway.messages.at(-1);
 }
 
-test('TLS is required off loopback, whatever SMTP_URL says', () => {
+test('TLS is required off loopback, whatever SMTP_URL says, with the default certificate check', () => {
   for (const url of [
     'smtp://relay.invalid:587',
     'smtps://relay.invalid?secure=false',
@@ -32,7 +33,7 @@ test('TLS is required off loopback, whatever SMTP_URL says', () => {
   ]) {
     assert.deepEqual(
       getTlsOptions(url),
-      { requireTLS: true, ignoreTLS: false, opportunisticTLS: false },
+      { requireTLS: true, ignoreTLS: false, opportunisticTLS: false, tls: undefined },
       url,
     );
   }
@@ -41,6 +42,20 @@ test('TLS is required off loopback, whatever SMTP_URL says', () => {
 test('TLS is not required on loopback', () => {
   for (const host of ['127.0.0.1:25', 'localhost', '[::1]']) {
     assert.equal(getTlsOptions(`smtp://${host}`).requireTLS, false, host);
+  }
+});
+
+test('a loopback relay that takes a password only over TLS is reached, whatever its certificate', async (context) => {
+  for (const scheme of ['smtp', 'smtps']) {
+    const relay = await startScriptedSmtpServer({
+      secure: scheme === 'smtps',
+      authOptional: false,
+      allowInsecureAuth: false,
+      disabledCommands: [],
+    });
+    context.after(() => relay.close());
+    await sendCode({ SMTP_URL: `${scheme}://gas:password@${relay.host}` });
+    assert.deepEqual(relay.acceptedMessages.map(readSignInCode), ['012345']);
   }
 });
 

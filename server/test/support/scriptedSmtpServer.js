@@ -6,7 +6,7 @@ import { SMTPServer } from 'smtp-server';
  * A loopback SMTP server whose steps a test overrides in `handlers`: `onConnect()`, `onRcptTo()` and
  * `onMessage(source)`. A step is answered when its handler resolves, and refused when it rejects.
  */
-export async function startScriptedSmtpServer() {
+export async function startScriptedSmtpServer(serverOptions) {
   const smtp = { handlers: {}, acceptedMessages: [] };
   const runHandler = async (name, value) => void (await smtp.handlers[name]?.(value));
 
@@ -26,6 +26,7 @@ export async function startScriptedSmtpServer() {
     onConnect: (session, done) => runHandler('onConnect').then(done, done),
     onRcptTo: (address, session, done) => runHandler('onRcptTo').then(done, done),
     onData: (stream, session, done) => receiveMessage(stream).then(done, done),
+    ...serverOptions,
   });
   // The API resets a connection that it gives up on.
   server.on('error', () => {});
