@@ -1,6 +1,8 @@
+import os from 'node:os';
 import { z } from 'zod';
 
 const CARRIER_TEMPLATE_PREFIX = 'SMS_GATEWAY_TEMPLATE_';
+const URL_WITH_USER = /^\w+:\/\/[^/?]+@|[?&]user=/;
 
 const ENCODING_HINT = 'with the password percent-encoded';
 
@@ -29,7 +31,6 @@ function splitList(text) {
 
 // Each `error` completes the sentence "Set it to ...".
 const serverVariableSchemas = {
-  DATABASE_URL: databaseUrlSchema,
   HOST: hostSchema.default('127.0.0.1'),
   PORT: z.coerce.number({ error: 'a port number from 0 to 65535' }).int().min(0).max(65535).default(4000),
   SMTP_URL: z.url({
@@ -73,14 +74,18 @@ function parseCarrierTemplates(environment) {
   );
 }
 
+/** A URL without a user gets psql's default. pg would read USER, which containers and cron do not set. */
 export function parseDatabaseUrl(environment) {
-  return parseVariable(environment, 'DATABASE_URL', databaseUrlSchema);
+  const url = parseVariable(environment, 'DATABASE_URL', databaseUrlSchema);
+  // pg reads PGUSER itself.
+  if (URL_WITH_USER.test(url) || process.env.PGUSER) return url;
+  return `${url}${url.includes('?') ? '&' : '?'}user=${encodeURIComponent(os.userInfo().username)}`;
 }
 
 export function parseServerConfig(environment) {
   const readVariable = (name) => parseVariable(environment, name, serverVariableSchemas[name]);
   return {
-    databaseUrl: readVariable('DATABASE_URL'),
+    databaseUrl: parseDatabaseUrl(environment),
     host: readVariable('HOST'),
     port: readVariable('PORT'),
     codeHashSecret: readVariable('CODE_HASH_SECRET'),

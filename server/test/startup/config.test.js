@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
+import os from 'node:os';
 import { test } from 'node:test';
 import dotenv from 'dotenv';
+import pg from 'pg';
 import { parseConfigWith, REQUIRED_VARIABLES } from './environment.js';
 
 const INVALID_VALUES = {
@@ -65,6 +67,25 @@ test('the usual forms of DATABASE_URL, HOST and TRUST_PROXY are accepted', () =>
   for (const host of ['0.0.0.0', '::', 'localhost']) assert.equal(parseConfigWith({ HOST: host }).host, host);
   const { trustedProxies } = parseConfigWith({ TRUST_PROXY: '10.0.0.0/8, fd00::/8, ::1' });
   assert.deepEqual(trustedProxies, ['10.0.0.0/8', 'fd00::/8', '::1']);
+});
+
+test('the database user comes from DATABASE_URL, else PGUSER, else the operating system', (context) => {
+  const [initialEnvironment, initialDefaultUser] = [process.env, pg.defaults.user];
+  context.after(() => ([process.env, pg.defaults.user] = [initialEnvironment, initialDefaultUser]));
+  // As when USER is unset.
+  pg.defaults.user = undefined;
+  const { username } = os.userInfo();
+  for (const [url, pgUser, expectedUser] of [
+    ['postgres://gas@127.0.0.1/gas', 'other', 'gas'],
+    ['postgres:///gas?host=/run/postgresql&user=gas', 'other', 'gas'],
+    ['postgres://127.0.0.1/gas', 'gas office', 'gas office'],
+    ['postgres://127.0.0.1/gas', undefined, username],
+    ['postgres:///gas?host=/run/postgresql', undefined, username],
+  ]) {
+    process.env = { ...initialEnvironment, PGUSER: pgUser };
+    const { user, database } = new pg.Client(parseConfigWith({ DATABASE_URL: url }).databaseUrl);
+    assert.deepEqual([user, database], [expectedUser, 'gas'], url);
+  }
 });
 
 test('the default message is one ASCII line under 76 characters', () => {
