@@ -15,7 +15,7 @@ function transformRoute({ schema, route, ...context }) {
     schema: {
       ...schema,
       // OpenAPI cannot describe a WebSocket. docs/api.md does.
-      hide: route.websocket,
+      hide: Boolean(route.wsHandler),
       description: role && `For ${role}s only.`,
       body: schema?.body === emptyBodySchema ? undefined : schema?.body,
       security: isPublic ? [] : undefined,

@@ -12,8 +12,9 @@ import { registerPushDispatcher } from './notifications/pushDispatcher.js';
 import { registerNotificationRoutes } from './notifications/routes.js';
 import { registerAuthentication } from './plugins/authentication.js';
 import { registerConnectionDrain } from './plugins/connectionDrain.js';
-import { registerErrorHandlers, sendError, serializeErrorForLog } from './plugins/errors.js';
+import { registerErrorHandlers, sendError, sendParserError, serializeErrorForLog } from './plugins/errors.js';
 import { registerExpiryPurge } from './plugins/expiryPurge.js';
+import { registerHandlerDrain } from './plugins/handlerDrain.js';
 import { registerJsonHandling } from './plugins/json.js';
 import { registerWriteTransactions } from './plugins/writeTransactions.js';
 import { registerProductRoutes } from './products/routes.js';
@@ -33,6 +34,7 @@ export async function buildApp({ pool, config, smsSender, pushSender, plugins = 
     trustProxy: config.trustedProxies,
     return503OnClosing: false,
     frameworkErrors: sendError,
+    clientErrorHandler: sendParserError,
     // The TLS proxy keeps the access log.
     logController: new LogController({ disableRequestLogging: true }),
     logger: { ...logger, serializers: { err: serializeErrorForLog } },
@@ -47,6 +49,7 @@ export async function buildApp({ pool, config, smsSender, pushSender, plugins = 
   registerErrorHandlers(app);
   registerAuthentication(app);
   registerWriteTransactions(app);
+  registerHandlerDrain(app);
   registerSignalListener(app, pool.options);
   registerPushDispatcher(app, pushSender);
   registerExpiryPurge(app);

@@ -1,6 +1,7 @@
 import websocket from '@fastify/websocket';
 import { LIVE_CLOSE_UNAUTHENTICATED, LIVE_RESOURCES } from '@fullflame/domain';
 import { listEndedSignInIds } from '../auth/signIns.js';
+import { ApiError } from '../http/ApiError.js';
 import { startHandshake } from './handshake.js';
 import { startHeartbeat } from './heartbeat.js';
 import { createSocketRegistry } from './socketRegistry.js';
@@ -51,13 +52,18 @@ export async function registerLiveRoutes(app) {
   const stopHeartbeat = startHeartbeat(app.websocketServer);
   app.addHook('onClose', async () => stopHeartbeat());
 
-  app.get('/live', { websocket: true, config: { isPublic: true } }, (socket) =>
-    startHandshake(socket, {
-      authenticateToken: app.authenticateToken,
-      registry,
-      getRevocationCount: () => revocationCount,
-    }),
-  );
+  app.get('/live', {
+    config: { isPublic: true },
+    handler() {
+      throw new ApiError('validation_failed', '/live needs the WebSocket Upgrade and Connection headers.');
+    },
+    wsHandler: (socket) =>
+      startHandshake(socket, {
+        authenticateToken: app.authenticateToken,
+        registry,
+        getRevocationCount: () => revocationCount,
+      }),
+  });
 }
 
 /**

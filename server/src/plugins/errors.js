@@ -1,3 +1,4 @@
+import { STATUS_CODES } from 'node:http';
 import { ApiError, createValidationError } from '../http/ApiError.js';
 
 /** Allows only these properties: pg attaches row values, and the client with its password, to errors. */
@@ -33,6 +34,22 @@ export function sendError(error, request, reply) {
     .code(statusCode)
     .headers(headers)
     .send({ code, message, ...details });
+}
+
+/** Answers a request that Node's HTTP parser rejected. A reset or a timeout only closes the connection. */
+export function sendParserError(error, socket) {
+  if (socket.writable && error.code?.startsWith('HPE_')) {
+    const { statusCode, code, message } =
+      error.code === 'HPE_HEADER_OVERFLOW'
+        ? new ApiError('payload_too_large', 'The URL and headers exceed 16 KiB.')
+        : new ApiError('validation_failed', `The request is not valid HTTP: ${error.code}.`);
+    const body = JSON.stringify({ code, message });
+    socket.write(
+      `HTTP/1.1 ${statusCode} ${STATUS_CODES[statusCode]}\r\nConnection: close\r\n` +
+        `Content-Type: application/json\r\nContent-Length: ${body.length}\r\n\r\n${body}`,
+    );
+  }
+  socket.destroy();
 }
 
 export function registerErrorHandlers(app) {

@@ -1,4 +1,6 @@
 import assert from 'node:assert/strict';
+import net from 'node:net';
+import { text } from 'node:stream/consumers';
 import { it } from 'node:test';
 import { assertInvalidFields, assertOutcome } from '../support/assertions.js';
 import { startCheckedStack } from '../support/checkedStack.js';
@@ -84,5 +86,18 @@ it('refuses an unknown, undecodable or oversized path', async () => {
   assertOutcome(await customer.api.delete('/me'), '404 not_found');
   assertOutcome(await customer.api.get('/bookings/%E0%A4'), '400 validation_failed');
   assertOutcome(await customer.api.get(`/bookings/${'a'.repeat(2000)}`), '400 validation_failed');
-  assert.equal((await customer.api.get(`/bookings?cursor=${'a'.repeat(20_000)}`)).status, 431);
+  assertOutcome(await customer.api.get(`/bookings?cursor=${'a'.repeat(20_000)}`), '413 payload_too_large');
+});
+
+it('answers a request that is not valid HTTP with an error code, and closes its connection', async () => {
+  const socket = net.connect(new URL(server.url).port, '127.0.0.1');
+  socket.write('GET /health HTTP/1.1\r\nContent-Length: none\r\n\r\n');
+  const [head, body] = (await text(socket)).split('\r\n\r\n');
+  assertOutcome({ status: Number(head.split(' ')[1]), body: JSON.parse(body) }, '400 validation_failed');
+});
+
+it('names the cause when a proxy drops the upgrade headers of /live', async () => {
+  const response = await customer.api.get('/live');
+  assertOutcome(response, '400 validation_failed');
+  assert.match(response.body.message, /Upgrade/);
 });

@@ -6,11 +6,17 @@ import { test } from 'node:test';
 import { connectLiveClient, openLiveSocket } from '../../../dev/testing/liveClient.js';
 import { startTestStack } from '../../../dev/testing/testStack.js';
 import { waitUntil } from '../../../dev/testing/waitUntil.js';
-import { prepareBookingWrite } from './bookingWrite.js';
 import { addDatabaseProxy } from '../../../dev/testing/databaseProxy.js';
 import { spawnNpmScript, startProcessStack, waitForListenUrl } from '../../../dev/testing/serverProcess.js';
+import { startScriptedSmtpServer } from '../support/scriptedSmtpServer.js';
+import { prepareBookingWrite } from './bookingWrite.js';
 
 // A shutdown that exceeds its timeout exits with status 1, so status 0 shows that nothing delayed it.
+
+const ERROR_LOG_LINE = /"level":50/;
+// The signal subscription is the last thing that closes before the pool.
+const SELECT_SUBSCRIPTIONS_SQL =
+  "SELECT FROM pg_stat_activity WHERE datname = current_database() AND query LIKE 'LISTEN%'";
 
 function connectTcp(url) {
   return net.connect(new URL(url).port, '127.0.0.1');
@@ -88,4 +94,48 @@ test('keep-alive connections, unused connections and WebSockets do not delay the
   assert.equal(await exitCode, 0);
   assert.deepEqual([response.statusCode, response.headers.connection], [200, 'close']);
   assert.notEqual(await client.closeCode, 4401);
+});
+
+test('a code request whose client has disconnected is completed before the exit', async (context) => {
+  const smtp = await startScriptedSmtpServer();
+  const stack = await startProcessStack({ SMTP_URL: `smtp://${smtp.host}` });
+  context.after(() => Promise.all([stack.close(), smtp.close()]));
+  const { child, url, exitCode, getOutput } = stack.server;
+  const { phone } = await stack.createCustomer();
+  let acceptRecipient;
+  smtp.handlers = { onRcptTo: () => new Promise((resolve) => (acceptRecipient = resolve)) };
+  const headers = { 'content-type': 'application/json' };
+  const request = http.request(`${url}/auth/request-code`, { method: 'POST', headers });
+  request.end(JSON.stringify({ phone }));
+  await waitUntil(() => acceptRecipient);
+
+  await once(request.destroy(), 'error');
+  child.kill('SIGTERM');
+  await waitUntilPortCloses(url);
+  acceptRecipient();
+
+  assert.equal(await exitCode, 0);
+  assert.equal(smtp.acceptedMessages.length, 1);
+  assert.deepEqual(await stack.office.query('SELECT phone FROM sign_in_codes WHERE sent_at IS NOT NULL'), [
+    { phone },
+  ]);
+  assert.doesNotMatch(getOutput(), ERROR_LOG_LINE);
+});
+
+test('a request whose client disconnects during authentication logs no error', async (context) => {
+  const stack = await startProcessStack();
+  context.after(() => stack.close());
+  const { child, proxy, url, exitCode, getOutput } = stack.server;
+  const { token } = await stack.createCustomer();
+  const heldReply = proxy.holdReply('rejectionCode');
+  const request = http.get(`${url}/me`, { headers: { authorization: `Bearer ${token}` } });
+  const forwardReply = await heldReply;
+
+  await once(request.destroy(), 'error');
+  child.kill('SIGTERM');
+  await waitUntil(async () => (await stack.office.query(SELECT_SUBSCRIPTIONS_SQL)).length === 0);
+  forwardReply();
+
+  assert.equal(await exitCode, 0);
+  assert.doesNotMatch(getOutput(), ERROR_LOG_LINE);
 });
