@@ -25,6 +25,16 @@ END $$;
 CREATE TRIGGER _100_trim_name BEFORE INSERT OR UPDATE OF name ON users
 FOR EACH ROW EXECUTE FUNCTION trim_user_name();
 
+-- An import that matches rows on a blank external_id would overwrite one record with another.
+CREATE FUNCTION clear_external_id() RETURNS trigger LANGUAGE plpgsql SET search_path = public, pg_temp AS $$
+BEGIN
+  NEW.external_id := NULL;
+  RETURN NEW;
+END $$;
+
+CREATE TRIGGER _110_clear_blank_external_id BEFORE INSERT OR UPDATE OF external_id ON users
+FOR EACH ROW WHEN (trim_to_null(NEW.external_id) IS NULL) EXECUTE FUNCTION clear_external_id();
+
 -- Serializes a user's check-then-write sequences. Call it in its own statement, so that the following ones see
 -- what the previous holder committed. It writes the row: after a mere lock, a REPEATABLE READ office transaction
 -- would count from a stale snapshot instead of failing with a serialization error.

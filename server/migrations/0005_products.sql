@@ -7,3 +7,6 @@ CREATE TABLE products (
   active boolean NOT NULL DEFAULT true,
   external_id text UNIQUE
 );
+
+CREATE TRIGGER _110_clear_blank_external_id BEFORE INSERT OR UPDATE OF external_id ON products
+FOR EACH ROW WHEN (trim_to_null(NEW.external_id) IS NULL) EXECUTE FUNCTION clear_external_id();

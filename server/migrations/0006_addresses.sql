@@ -13,7 +13,8 @@ CREATE TABLE addresses (
   lng double precision CHECK (lng BETWEEN -180 AND 180),
   instructions text CHECK (char_length(instructions) <= 200),
   contact_name text CHECK (char_length(contact_name) <= 60),
-  contact_phone e164_phone,
+  -- Checked as e164_phone by the trim trigger. As the column's type it would refuse '' before the trigger runs.
+  contact_phone text,
   is_default boolean NOT NULL DEFAULT false,
   deleted boolean NOT NULL DEFAULT false,
   version integer NOT NULL DEFAULT 1,
@@ -35,6 +36,7 @@ BEGIN
   NEW.landmark := trim_to_null(NEW.landmark);
   NEW.instructions := trim_to_null(NEW.instructions);
   NEW.contact_name := trim_to_null(NEW.contact_name);
+  NEW.contact_phone := trim_to_null(NEW.contact_phone)::e164_phone;
   RETURN NEW;
 END $$;
 

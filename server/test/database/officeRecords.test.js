@@ -4,7 +4,7 @@ import { SUPPLIER_SETTINGS } from '../../../dev/testing/factories.js';
 import { assertProperties, assertSqlError } from '../support/assertions.js';
 import { startCheckedStack, TODAY, TOMORROW } from '../support/checkedStack.js';
 
-const { office, clock, createBooking, createCustomer, createDriver } = await startCheckedStack();
+const { office, clock, product, createBooking, createCustomer, createDriver } = await startCheckedStack();
 
 const CHECK_VIOLATION = '23514';
 const UNIQUE_VIOLATION = '23505';
@@ -44,12 +44,28 @@ describe('users', () => {
   });
 });
 
+it('a blank external_id is stored as NULL, so that an import matches no other row by it', async () => {
+  const customer = await createCustomer();
+  for (const [table, id] of [
+    ['users', customer.id],
+    ['products', product.id],
+  ]) {
+    for (const [externalId, expected] of [
+      ['', null],
+      [' ', null],
+      ['K-1 ', 'K-1 '],
+    ]) {
+      assert.equal((await office.updateRow(table, id, { external_id: externalId })).external_id, expected);
+    }
+  }
+});
+
 describe('addresses on file', () => {
   /** Inserts one address for each of `defaultFlags` in one statement, and returns the customer's rows. */
   async function insertAddresses(customer, defaultFlags) {
     await office.query(
-      `INSERT INTO addresses (customer_id, label, line1, line2, area, city, postal_code, is_default)
-       SELECT $1, ' Home ', '14 Lake Road', '', 'Lake', 'Kolkata', '700029', unnest($2::boolean[])`,
+      `INSERT INTO addresses (customer_id, label, line1, line2, area, city, postal_code, contact_phone, is_default)
+       SELECT $1, ' Home ', '14 Lake Road', '', 'Lake', 'Kolkata', '700029', '', unnest($2::boolean[])`,
       [customer.id, defaultFlags],
     );
     return office.query('SELECT * FROM addresses WHERE customer_id = $1 ORDER BY serial_number', [
@@ -82,7 +98,13 @@ describe('addresses on file', () => {
 
   it('are trimmed, with blank optional text as NULL', async () => {
     const [row] = await insertAddresses(await createCustomer(), [null]);
-    assertProperties(row, { label: 'Home', line2: null, version: 1 });
+    assertProperties(row, { label: 'Home', line2: null, contact_phone: null, version: 1 });
+  });
+
+  it('take only an E.164 contact_phone', async () => {
+    const [row] = await insertAddresses(await createCustomer(), [true]);
+    const update = office.updateRow('addresses', row.id, { contact_phone: '9876543210' });
+    await assertSqlError(update, CHECK_VIOLATION, ['e164']);
   });
 
   it('cannot be left without a default by any writer', async () => {
