@@ -33,12 +33,16 @@ CREATE TABLE bookings (
   cancelled_by text CHECK (cancelled_by IN ('customer', 'staff')),
   created_at timestamptz NOT NULL DEFAULT get_current_time(),
   updated_at timestamptz NOT NULL DEFAULT get_current_time(),
+  -- When the booking was delivered, failed or cancelled. Stored so that a page of history reads no status_events.
+  closed_at timestamptz,
   CONSTRAINT bookings_failure_check CHECK ((status = 'failed') = (fail_reason IS NOT NULL)),
   CONSTRAINT bookings_cancellation_check CHECK ((status = 'cancelled') = (cancelled_by IS NOT NULL))
 );
 CREATE INDEX bookings_customer_idx ON bookings (customer_id, created_at DESC, serial_number DESC);
 CREATE INDEX bookings_customer_active_idx ON bookings (customer_id) WHERE is_active_status(status);
 CREATE INDEX bookings_driver_open_idx ON bookings (driver_id) WHERE driver_id IS NOT NULL AND is_active_status(status);
+-- For the office's list of failures to rebook.
+CREATE INDEX bookings_failed_idx ON bookings (closed_at) WHERE status = 'failed';
 
 CREATE TABLE booking_items (
   booking_id uuid NOT NULL REFERENCES bookings,

@@ -47,6 +47,7 @@ BEGIN
     RAISE EXCEPTION 'booking %: % cannot change status from % to %; allowed: %',
       OLD.number, actor_type, OLD.status, NEW.status, allowed_statuses USING ERRCODE = 'FF002';
   END IF;
+  NEW.closed_at := CASE WHEN NOT is_active_status(NEW.status) THEN get_current_time() END;
   IF NEW.status = 'cancelled' THEN
     NEW.cancelled_by := actor_type;
   ELSIF OLD.status = 'failed' THEN

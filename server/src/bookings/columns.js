@@ -32,6 +32,7 @@ function buildRowColumns(role) {
     (SELECT name FROM users WHERE id = bookings.driver_id) AS "driverName", sequence,
     estimated_total AS "estimatedTotal", collected_amount AS "collectedAmount", payment_mode AS "paymentMode",
     bookings.empties_collected AS "emptiesCollected", fail_reason AS "failReason", cancelled_by AS "cancelledBy",
+    timezone((SELECT time_zone FROM supplier_calendar), closed_at)::date AS "closedDate",
     list_allowed_transitions(status, '${role}') AS "allowedTransitions",
     ${buildInstantSql('created_at')} AS "createdAt", ${buildInstantSql('updated_at')} AS "updatedAt"`;
 }

@@ -43,6 +43,10 @@ export const bookingRowSchema = z
     emptiesCollected: z.int().nullable(),
     failReason: z.enum(FAIL_REASONS).nullable(),
     cancelledBy: z.enum(['customer', 'staff']).nullable(),
+    closedDate: z.iso
+      .date()
+      .nullish()
+      .describe("The supplier's date of the delivery, failure or cancellation"),
     allowedTransitions: z.array(statusSchema),
     createdAt: instantSchema,
     updatedAt: instantSchema,

@@ -8,7 +8,7 @@ import {
   assertProperties,
   listIds,
 } from '../support/assertions.js';
-import { startCheckedStack, TODAY, YESTERDAY } from '../support/checkedStack.js';
+import { startCheckedStack, TODAY, TOMORROW, YESTERDAY } from '../support/checkedStack.js';
 
 const stack = await startCheckedStack({ instanceCount: 3 });
 const { office, clock, product, createAddress, createBooking, createCustomer, createDriver } = stack;
@@ -133,6 +133,24 @@ describe('the list', () => {
       (await api.get(`/bookings?status=${segment}`)).body.items.map((item) => item.status);
     assert.deepEqual(await listStatuses('active'), ['confirmed', 'assigned', 'out_for_delivery']);
     assert.deepEqual(await listStatuses('history'), ['delivered', 'failed', 'cancelled']);
+  });
+
+  it("dates a closed booking by the supplier's day of its outcome, until it is rebooked", async () => {
+    const { customer, api, address } = await prepareCustomer();
+    const driver = await createDriver();
+    const bookings = {};
+    for (const status of ['delivered', 'failed', 'confirmed']) {
+      bookings[status] = await createBooking({ customer, address, driver, status });
+    }
+    const listClosedDates = async () =>
+      (await api.get('/bookings')).body.items.map((item) => item.closedDate);
+    assert.deepEqual(await listClosedDates(), [null, TODAY, TODAY]);
+
+    await clock.freezeAt(`${TOMORROW}T00:00:00+05:30`);
+    await office.updateBooking(bookings.confirmed, { status: 'cancelled' });
+    await office.updateBooking(bookings.failed, { status: 'assigned' });
+    await office.updateBooking(bookings.delivered, { empties_collected: 7 });
+    assert.deepEqual(await listClosedDates(), [TOMORROW, null, TODAY]);
   });
 
   it('pages by 20 through equal and microsecond-apart timestamps, while bookings are added', async () => {
