@@ -4,7 +4,7 @@ import { createCountSchema, dateSchema, idSchema, versionSchema } from './scalar
 import { createOptionalTextSchema } from './text.js';
 
 export const ACTIVE_STATUSES = ['requested', 'confirmed', 'assigned', 'out_for_delivery'];
-export const HISTORY_STATUSES = ['delivered', 'failed', 'cancelled'];
+const HISTORY_STATUSES = ['delivered', 'failed', 'cancelled'];
 export const BOOKING_STATUSES = [...ACTIVE_STATUSES, ...HISTORY_STATUSES];
 
 export function sumQuantities(items) {

@@ -16,7 +16,7 @@ function validatePayment({ paymentMode, collectedAmount }, context) {
   if (paymentMode === 'none' && collectedAmount > 0) addIssue('With no payment, the amount must be 0.');
 }
 
-export const startTransitionSchema = z.strictObject({ to: z.literal('out_for_delivery') });
+const startTransitionSchema = z.strictObject({ to: z.literal('out_for_delivery') });
 
 /** The server also checks `items` against the booked products and quantities. */
 export const deliveredTransitionSchema = z

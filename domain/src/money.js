@@ -42,15 +42,6 @@ export function parseAmountText(text, fractionDigits) {
   return amount > MAX_COLLECTED_AMOUNT ? { message: TOO_LARGE_MESSAGE } : { amount };
 }
 
-/** Schema for an amount form field: typed text in, minor units out. */
-export function createAmountTextSchema(fractionDigits) {
-  return z.string().transform((text, context) => {
-    const { amount, message } = parseAmountText(text, fractionDigits);
-    if (message) context.addIssue({ code: 'custom', message });
-    return amount;
-  });
-}
-
 /** Inverse of `parseAmountText`, for prefilling a field: 180000 becomes `1800`, 180050 becomes `1800.50`. */
 export function formatAmountText(amount, fractionDigits) {
   const majorAmount = amount / 10 ** fractionDigits;

@@ -1,14 +1,18 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import fc from 'fast-check';
-import {
-  calculateTotal,
-  createAmountTextSchema,
-  formatAmountText,
-  MAX_COLLECTED_AMOUNT,
-  parseAmountText,
-} from '../src/index.js';
+import { z } from 'zod';
+import { calculateTotal, formatAmountText, MAX_COLLECTED_AMOUNT, parseAmountText } from '../src/index.js';
 import { PROPERTY_OPTIONS, testParsing } from './parsing.js';
+
+/** Adapts `parseAmountText` to `testParsing`. */
+function createAmountTextSchema(fractionDigits) {
+  return z.string().transform((text, context) => {
+    const { amount, message } = parseAmountText(text, fractionDigits);
+    if (message) context.addIssue({ code: 'custom', message });
+    return amount;
+  });
+}
 
 describe('an amount in rupees', () => {
   testParsing(createAmountTextSchema(2), [

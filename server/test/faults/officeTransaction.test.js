@@ -10,9 +10,9 @@ after(() => stack.close());
 async function createOwnedBooking() {
   const customer = await stack.createCustomer();
   const { id } = await stack.createBooking({ customer });
-  const cancel = () =>
+  const postCancellation = () =>
     customer.api.post(`/bookings/${id}/cancel`, undefined, { 'idempotency-key': 'cancel' });
-  return { id, customer, cancel };
+  return { id, customer, postCancellation };
 }
 
 /** Confirms `bookings` in an office transaction that commits only after `operation`. */
@@ -53,7 +53,7 @@ test('an owner who retries a locked booking occupies one connection, and cancels
   let responses;
 
   await runDuringOfficeTransaction([booking], async () => {
-    responses = Array.from({ length: 40 }, booking.cancel);
+    responses = Array.from({ length: 40 }, booking.postCancellation);
     assert.equal(await getPeakBlockedCount(responses), 1);
     assert.equal((await Promise.race(responses)).body.code, 'database_unavailable');
 
@@ -63,7 +63,7 @@ test('an owner who retries a locked booking occupies one connection, and cancels
   });
 
   for (const { status } of await Promise.all(responses)) assert.ok([200, 503].includes(status), `${status}`);
-  const statuses = (await booking.cancel()).body.events.map((event) => event.to);
+  const statuses = (await booking.postCancellation()).body.events.map((event) => event.to);
   assert.deepEqual(statuses, ['requested', 'confirmed', 'cancelled']);
 });
 
@@ -73,11 +73,11 @@ test('another customer can book while more owners are blocked than the pool has 
   let responses;
 
   await runDuringOfficeTransaction(bookings, async () => {
-    responses = bookings.map((booking) => booking.cancel());
+    responses = bookings.map((booking) => booking.postCancellation());
     await waitUntil(async () => (await countBlockedSessions()) > 1);
     await write.assertStoredOnce(await write.sendRequest());
   });
 
   await Promise.all(responses);
-  for (const booking of bookings) assert.equal((await booking.cancel()).body.status, 'cancelled');
+  for (const booking of bookings) assert.equal((await booking.postCancellation()).body.status, 'cancelled');
 });
