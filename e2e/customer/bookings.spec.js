@@ -61,7 +61,11 @@ test('Booking detail shows the listed booking with one Retry when its timeline f
   await expect(app.getByRole('listitem')).toHaveText([/^Requested/]);
 });
 
-test('an overdue booking is shown as due today', async ({ stack, customer, openApp }) => {
+test('an overdue booking is shown as due today, and with its delivery date once delivered', async ({
+  stack,
+  customer,
+  openApp,
+}) => {
   const driver = await stack.createDriver();
   const booking = await stack.createBooking({ customer, driver, status: 'out_for_delivery' });
   await stack.clock.startAt('2027-01-09T10:00:00+05:30');
@@ -69,6 +73,13 @@ test('an overdue booking is shown as due today', async ({ stack, customer, openA
   await expect(getBookingCard(app, booking)).toContainText('Today · delayed from Thu, 7 Jan');
   await openBooking(app, booking);
   await expect(app.getText('Today · delayed from Thu, 7 Jan')).toBeVisible();
+
+  await stack.recordTransition(driver, booking, 'delivered');
+  await expect(app.getText('Today · Sat, 9 Jan')).toBeVisible();
+  await app.pressButton('Back');
+  await app.selectTab('Bookings');
+  await app.selectTab('History');
+  await expect(getBookingCard(app, booking)).toContainText(/Delivered.*Today · Sat, 9 Jan/);
 });
 
 test('History loads 20 bookings at a time, newest first', async ({ stack, customer, openApp }) => {
