@@ -104,6 +104,7 @@ function createBooking(index, statuses, fields) {
     emptiesCollected: null,
     failReason: null,
     cancelledBy: null,
+    closedDate: null,
     allowedTransitions: [],
     createdAt: NOW,
     updatedAt: NOW,

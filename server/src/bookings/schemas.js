@@ -45,7 +45,7 @@ export const bookingRowSchema = z
     cancelledBy: z.enum(['customer', 'staff']).nullable(),
     closedDate: z.iso
       .date()
-      .nullish()
+      .nullable()
       .describe("The supplier's date of the delivery, failure or cancellation"),
     allowedTransitions: z.array(statusSchema),
     createdAt: instantSchema,
