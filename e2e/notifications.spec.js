@@ -4,7 +4,7 @@ import { holdRequests } from './support/network.js';
 import { disableToastTimeout } from './customer/disableToastTimeout.js';
 import { scrollToRow } from './customer/scrollToRow.js';
 
-const getUnreadCount = async (user) => (await user.api.get('/notifications')).body.unreadCount;
+const readStoredUnreadCount = async (user) => (await user.api.get('/notifications')).body.unreadCount;
 
 test('each tapped notification opens its booking and becomes read, on a slow connection too', async ({
   stack,
@@ -23,7 +23,7 @@ test('each tapped notification opens its booking and becomes read, on a slow con
   }
   await releaseRequests();
   await expect(app.getButton(/^Booking confirmed New/)).toHaveText([/B-000001/]);
-  expect(await getUnreadCount(customer)).toBe(1);
+  expect(await readStoredUnreadCount(customer)).toBe(1);
 });
 
 test('a driver pages down to a booking that is no longer theirs, and the visit clears the badge', async ({
@@ -46,7 +46,7 @@ test('a driver pages down to a booking that is no longer theirs, and the visit c
   await app.pressButton('Back');
   await app.pressButton('Back');
   await expect(app.getButton('Notifications')).toBeVisible();
-  expect(await getUnreadCount(driver)).toBe(0);
+  expect(await readStoredUnreadCount(driver)).toBe(0);
 });
 
 test('a push shows as a toast that opens its booking', async ({ stack, openApp }) => {
@@ -58,7 +58,7 @@ test('a push shows as a toast that opens its booking', async ({ stack, openApp }
   await stack.office.updateBooking(booking, { status: 'confirmed' });
   await app.toast.filter({ hasText: 'Booking confirmed' }).click();
   await expect(app.getByRole('heading', booking.number)).toBeVisible();
-  await expect.poll(() => getUnreadCount(customer)).toBe(0);
+  await expect.poll(() => readStoredUnreadCount(customer)).toBe(0);
 });
 
 for (const [condition, pushEnabled, previewOptions] of [

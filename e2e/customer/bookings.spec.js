@@ -137,7 +137,7 @@ test('a cancellation shows its real result after a lost reply or an office chang
   const bookings = [await createBooking(), await createBooking(), await createBooking()];
   const app = await openApp(customer, { beforeLoad: disableLiveUpdates });
   await disableToastTimeout(app);
-  async function cancelBooking(booking, beforeConfirm) {
+  async function confirmCancellation(booking, beforeConfirm) {
     await openBooking(app, booking);
     await expect(app.getByRole('listitem')).toHaveCount(2);
     await app.pressButton('Cancel booking');
@@ -146,7 +146,7 @@ test('a cancellation shows its real result after a lost reply or an office chang
     await expect(app.sheet).toBeHidden();
   }
 
-  await cancelBooking(bookings[0], (booking) =>
+  await confirmCancellation(bookings[0], (booking) =>
     stack.office.updateBooking(booking, { status: 'assigned', driver_id: driver.id }),
   );
   await app.getText('This booking changed').click();
@@ -155,13 +155,15 @@ test('a cancellation shows its real result after a lost reply or an office chang
   await expect(app.getButton('Call the office')).toBeEnabled();
   await app.pressButton('Back');
 
-  await cancelBooking(bookings[1], (booking) => stack.office.updateBooking(booking, { status: 'cancelled' }));
+  await confirmCancellation(bookings[1], (booking) =>
+    stack.office.updateBooking(booking, { status: 'cancelled' }),
+  );
   await app.getText('This booking changed').click();
   await expect(app.toast).toBeHidden();
   await expect(app.getText('The office cancelled this booking.')).toBeVisible();
   await app.pressButton('Back');
 
-  await cancelBooking(bookings[2], () => dropReplies(app, /^POST .*\/cancel$/));
+  await confirmCancellation(bookings[2], () => dropReplies(app, /^POST .*\/cancel$/));
   await expect(app.getText('You cancelled this booking.')).toBeVisible();
   await expect(app.getByRole('alert')).toBeHidden();
   await app.pressButton('Back');
