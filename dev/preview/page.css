@@ -18,3 +18,9 @@ body {
 [aria-hidden='true']:has(h1) {
   visibility: hidden;
 }
+
+/* On a phone a covered screen keeps its layout. With `display: none` a FlashList measures 0 and renders every row. */
+[style*='display: none']:has(h1) {
+  display: flex !important;
+  visibility: hidden;
+}
