@@ -1,7 +1,7 @@
 import { expect, test } from './support/fixtures.js';
 import { waitForDeviceToken } from './support/flows.js';
 import { holdRequests } from './support/network.js';
-import { disableToastTimeout } from './customer/disableToastTimeout.js';
+import { disableToastTimeout } from './support/disableToastTimeout.js';
 import { scrollToRow } from './customer/scrollToRow.js';
 
 const readStoredUnreadCount = async (user) => (await user.api.get('/notifications')).body.unreadCount;

@@ -1,6 +1,6 @@
 import { expect, test } from '../support/fixtures.js';
 import { getBookingCard, openBooking, waitForDeviceToken } from '../support/flows.js';
-import { disableToastTimeout } from '../customer/disableToastTimeout.js';
+import { disableToastTimeout } from '../support/disableToastTimeout.js';
 
 test('7. Assignment reaches driver', async ({ stack, openApp }) => {
   const driver = await stack.createDriver();
@@ -14,6 +14,10 @@ test('7. Assignment reaches driver', async ({ stack, openApp }) => {
   await stack.office.updateBooking(booking, { status: 'assigned', driver_id: driver.id, sequence: 1 });
 
   await expect(app.toast).toContainText(`New delivery${booking.number} in Ballygunge`);
+  // The toast covers the date selector until it is pressed.
+  await app.toast.click();
+  await expect(app.getByRole('heading', booking.number)).toBeVisible();
+  await app.pressButton('Back');
   await expect(app.getText('No deliveries assigned.')).toBeVisible();
   await app.pressButton('Next day');
   await expect(getBookingCard(app, booking)).toContainText('Asha Sen');

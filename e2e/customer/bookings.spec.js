@@ -1,6 +1,6 @@
 import { getBookingCard, openBooking } from '../support/flows.js';
 import { disableLiveUpdates, dropReplies, failRequests, holdRequests } from '../support/network.js';
-import { disableToastTimeout } from './disableToastTimeout.js';
+import { disableToastTimeout } from '../support/disableToastTimeout.js';
 import { scrollToRow } from './scrollToRow.js';
 import { expect, test } from './bookingFixtures.js';
 

@@ -2,7 +2,7 @@ import { createLongestRecords } from '../accessibility/longestRecords.js';
 import { chooseRefills, openReview } from '../support/flows.js';
 import { disableLiveUpdates, dropReplies, holdRequests } from '../support/network.js';
 import { expect, test } from './bookingFixtures.js';
-import { disableToastTimeout } from './disableToastTimeout.js';
+import { disableToastTimeout } from '../support/disableToastTimeout.js';
 
 const CREATE_REQUEST = /^POST \/bookings$/;
 

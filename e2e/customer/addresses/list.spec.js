@@ -1,6 +1,6 @@
 import { ADDRESS_INPUT, chooseRefills } from '../../support/flows.js';
 import { failRequests, holdRequests } from '../../support/network.js';
-import { disableToastTimeout } from '../disableToastTimeout.js';
+import { disableToastTimeout } from '../../support/disableToastTimeout.js';
 import {
   expect,
   expectCardOrder,

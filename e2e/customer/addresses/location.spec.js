@@ -1,5 +1,5 @@
 import { ADDRESS_INPUT, openBooking } from '../../support/flows.js';
-import { disableToastTimeout } from '../disableToastTimeout.js';
+import { disableToastTimeout } from '../../support/disableToastTimeout.js';
 import {
   expect,
   expectFieldValues,
